@@ -1,5 +1,25 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+function assertReleaseRelayUrl(relayUrl) {
+  if (!/^https:\/\/\S+$/i.test(relayUrl) || !URL.canParse(relayUrl)) {
+    throw new Error(
+      `RELAY_URL is "${relayUrl}"; a release bundle requires the relay's HTTPS URL, ` +
+        'such as RELAY_URL=https://relay.example.com',
+    );
+  }
+}
+
+module.exports = api => {
+  const { RELAY_URL: relayUrl = '' } = process.env;
+  api.cache.using(() => relayUrl);
+
+  const plugins = [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['transform-inline-environment-variables', { include: ['RELAY_URL'] }],
+  ];
+  // Xcode, Gradle and the CLI all build release bundles in Babel's production environment.
+  if (api.env('production')) {
+    assertReleaseRelayUrl(relayUrl);
+    plugins.push(['transform-remove-console', { exclude: ['warn', 'error'] }]);
+  }
+  return { presets: ['module:@react-native/babel-preset'], plugins };
 };
