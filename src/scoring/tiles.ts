@@ -1,4 +1,4 @@
-import type { Dragon, Hand, Rank, Suit, Tile, TileCode, Wind } from './types';
+import type { Dragon, PartialHand, Rank, RuleSettings, Suit, Tile, TileCode, Wind } from './types';
 
 export const SUITS: readonly Suit[] = ['m', 'p', 's'];
 export const RANKS: readonly Rank[] = [1, 2, 3, 4, 5, 6, 7, 8, 9];
@@ -20,7 +20,75 @@ export function splitSuitedCode(code: `${Rank}${Suit}`): { rank: Rank; suit: Sui
   return { rank: Number(code[0]) as Rank, suit: code[1] as Suit };
 }
 
+export type TileCategory = 'simple' | 'terminal' | 'wind' | 'dragon';
+
+export interface TileInfo {
+  /** The index of the code in `TILE_CODES`. */
+  ordinal: number;
+  category: TileCategory;
+  /** Null for an honor. */
+  suit: Suit | null;
+  /** Null for an honor. */
+  rank: Rank | null;
+}
+
+function createTileInfo(code: TileCode, ordinal: number): TileInfo {
+  if (isHonorCode(code)) {
+    const category = WINDS.some(wind => wind === code) ? 'wind' : 'dragon';
+    return { ordinal, category, suit: null, rank: null };
+  }
+  const { rank, suit } = splitSuitedCode(code);
+  return { ordinal, category: rank === 1 || rank === 9 ? 'terminal' : 'simple', suit, rank };
+}
+
+export const TILE_INFO = Object.fromEntries(
+  TILE_CODES.map((code, ordinal) => [code, createTileInfo(code, ordinal)]),
+) as Readonly<Record<TileCode, TileInfo>>;
+
+export const COPIES_PER_TILE = 4;
+
+/** The number of tiles of each kind, indexed by ordinal. */
+export type TileCounts = number[];
+
+const ZERO_COUNTS: readonly number[] = TILE_CODES.map(() => 0);
+
+export function countTiles(tiles: readonly Tile[]): TileCounts {
+  const counts = ZERO_COUNTS.slice();
+  tiles.forEach(tile => {
+    counts[TILE_INFO[tile.code].ordinal] += 1;
+  });
+  return counts;
+}
+
+/** Orders tiles as `TILE_CODES` does, with a red five before the plain fives. */
+export function compareTiles(first: Tile, second: Tile): number {
+  const ordinalDifference = TILE_INFO[first.code].ordinal - TILE_INFO[second.code].ordinal;
+  return ordinalDifference || Number(second.red) - Number(first.red);
+}
+
+/** Three-player play removes 2m to 8m. */
+export function isCodeInPlay(code: TileCode, { players }: Pick<RuleSettings, 'players'>): boolean {
+  return players === 4 || TILE_INFO[code].suit !== 'm' || TILE_INFO[code].category !== 'simple';
+}
+
 /** Returns every tile of `hand` in tile index order. */
-export function listHandTiles({ concealed, melds, winTile }: Hand): Tile[] {
-  return [...concealed, ...melds.flatMap(meld => meld.tiles), winTile];
+export function listHandTiles({
+  concealed,
+  melds,
+  winTile,
+}: Omit<PartialHand, 'northCount'>): Tile[] {
+  return concealed.concat(...melds.map(meld => meld.tiles), winTile ? [winTile] : []);
+}
+
+export function findTileIndexes(
+  tiles: readonly Tile[],
+  predicate: (tile: Tile) => boolean,
+): number[] {
+  const indexes: number[] = [];
+  tiles.forEach((tile, index) => {
+    if (predicate(tile)) {
+      indexes.push(index);
+    }
+  });
+  return indexes;
 }

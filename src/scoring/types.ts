@@ -56,3 +56,17 @@ export interface RuleSettings {
   sanmaTsumo: 'loss' | 'split';
   northDora: boolean;
 }
+
+/** A hand that is still being entered: any number of tiles, and possibly no winning tile. */
+export interface PartialHand extends Omit<Hand, 'winTile'> {
+  winTile: Tile | null;
+}
+
+export type Indicators = Pick<WinContext, 'doraIndicators' | 'uraIndicators'>;
+
+/** The arguments of `scoreHand`. */
+export interface ScoringInput {
+  hand: Hand;
+  context: WinContext;
+  rules: RuleSettings;
+}

@@ -1,0 +1,79 @@
+import { roundUp } from './arithmetic';
+import { listSetTileIndexes, type HandFeatures } from './handFeatures';
+import type { FuItem, HandSet } from './resultTypes';
+import { TILE_INFO } from './tiles';
+import type { WinContext } from './types';
+import { listYakuhaiReasons } from './yaku/honorYaku';
+import { isPinfu } from './yaku/sequenceYaku';
+
+const BASE_FU = 20;
+const SEVEN_PAIRS_FU = 25;
+const OPEN_MINIMUM_FU = 30;
+
+export interface FuCount {
+  fu: number;
+  unroundedFu: number;
+  fuItems: FuItem[];
+}
+
+function createTripletItem(set: HandSet, { concealedTriplets }: HandFeatures): FuItem {
+  const isKan = set.kind === 'kan';
+  const isConcealed = concealedTriplets.includes(set);
+  const isTerminalOrHonor = TILE_INFO[set.code].category !== 'simple';
+  return {
+    id: isKan ? 'kan' : 'triplet',
+    fu: 2 * (isConcealed ? 2 : 1) * (isTerminalOrHonor ? 2 : 1) * (isKan ? 4 : 1),
+    tileIdx: set.tileIdx,
+    code: set.code,
+    isConcealed,
+    isTerminalOrHonor,
+    isCompletedByRon: !isConcealed && set.meldType === null,
+  };
+}
+
+function listStandardItems(features: HandFeatures, context: WinContext): FuItem[] {
+  const { isOpen, sequences, triplets, pairs, wait, winSet } = features;
+  const { winType } = context;
+  // The winning tile has the highest tile index of the hand.
+  const winTileIdx = [Math.max(...winSet.tileIdx)];
+  const items: FuItem[] = [{ id: 'base', fu: BASE_FU, tileIdx: [] }];
+  if (winType === 'ron' && !isOpen) {
+    items.push({ id: 'closedRon', fu: 10, tileIdx: winTileIdx });
+  }
+  if (isPinfu(features, context)) {
+    items.push({ id: 'pinfu', fu: 0, tileIdx: listSetTileIndexes(sequences), winType });
+    return items;
+  }
+  if (winType === 'tsumo') {
+    items.push({ id: 'tsumo', fu: 2, tileIdx: winTileIdx });
+  }
+  triplets.forEach(set => items.push(createTripletItem(set, features)));
+  const { code, tileIdx } = pairs[0];
+  listYakuhaiReasons(code, context).forEach(reason => {
+    items.push({ id: 'valuePair', fu: 2, tileIdx, code, reason });
+  });
+  if (wait === 'kanchan' || wait === 'penchan' || wait === 'tanki') {
+    items.push({ id: 'wait', fu: 2, tileIdx: winSet.tileIdx, wait });
+  }
+  return items;
+}
+
+/** `features` must not be those of thirteen orphans, which has no fu. */
+export function calculateFu(features: HandFeatures, context: WinContext): FuCount {
+  if (features.shape === 'sevenPairs') {
+    const fu = SEVEN_PAIRS_FU;
+    const tileIdx = listSetTileIndexes(features.sets);
+    return { fu, unroundedFu: fu, fuItems: [{ id: 'sevenPairs', fu, tileIdx }] };
+  }
+  const fuItems = listStandardItems(features, context);
+  const unroundedFu = fuItems.reduce((sum, item) => sum + item.fu, 0);
+  if (features.isOpen && unroundedFu === BASE_FU) {
+    fuItems.push({ id: 'openMinimum', fu: OPEN_MINIMUM_FU - BASE_FU, tileIdx: [] });
+    return { fu: OPEN_MINIMUM_FU, unroundedFu, fuItems };
+  }
+  const fu = roundUp(unroundedFu, 10);
+  if (fu > unroundedFu) {
+    fuItems.push({ id: 'rounding', fu: fu - unroundedFu, tileIdx: [], unroundedFu });
+  }
+  return { fu, unroundedFu, fuItems };
+}

@@ -1,0 +1,91 @@
+import { sumHan } from '../arithmetic';
+import type { Evaluation } from '../evaluateHand';
+import { isOpenHand } from '../melds';
+import type { Decomposition, NearYaku, NoYakuReason, NoYakuResult } from '../resultTypes';
+import type { ScoringInput } from '../types';
+import { YAKU_IDS } from '../yaku/yakuIds';
+import { verifyCandidate, type Candidate } from './candidate';
+import {
+  listCalledTileIndexes,
+  proposeClosedHand,
+  proposeClosedRiichi,
+  proposeOpenTanyao,
+  proposePinfuWait,
+  proposeRiichi,
+  proposeTsumo,
+} from './conditionCandidates';
+import {
+  proposeOtherPair,
+  proposeOtherTile,
+  proposePinfuPair,
+  proposeThirdValueTile,
+  proposeValueTriplet,
+} from './tileCandidates';
+
+const MAX_NEAR_YAKU_COUNT = 3;
+
+type CandidateSource = (input: ScoringInput, decomposition: Decomposition) => Candidate[];
+
+/** Most useful first: a yaku that the player probably counted on, then other ways to have won. */
+const CANDIDATE_SOURCES: readonly CandidateSource[] = [
+  proposeOpenTanyao,
+  proposeValueTriplet,
+  proposePinfuWait,
+  proposePinfuPair,
+  proposeClosedHand,
+  proposeRiichi,
+  proposeOtherTile,
+  proposeTsumo,
+  proposeThirdValueTile,
+  proposeOtherPair,
+  proposeClosedRiichi,
+];
+
+/** Common yaku first. The lowest points come first so that incidental dora do not inflate them. */
+function compareNearYaku(first: NearYaku, second: NearYaku): number {
+  return YAKU_IDS.indexOf(first.id) - YAKU_IDS.indexOf(second.id) || first.points - second.points;
+}
+
+function findNearYaku(input: ScoringInput, decomposition: Decomposition): NearYaku[] {
+  return CANDIDATE_SOURCES.flatMap(proposeCandidates =>
+    proposeCandidates(input, decomposition)
+      .flatMap(candidate => verifyCandidate(input, candidate))
+      .sort(compareNearYaku),
+  )
+    .filter((nearYaku, index, all) => all.findIndex(({ id }) => id === nearYaku.id) === index)
+    .slice(0, MAX_NEAR_YAKU_COUNT);
+}
+
+function explainOpenHand(nearest: NearYaku, decomposition: Decomposition): NoYakuReason {
+  const { tileIdx } = nearest;
+  if (nearest.cause === 'openTanyaoDisabled') {
+    return { id: 'openTanyaoDisabled', tileIdx };
+  }
+  if (nearest.cause === 'guestWind') {
+    return { id: 'guestWind', code: nearest.code, tileIdx };
+  }
+  if (nearest.cause === 'openHand' && nearest.id !== 'riichi') {
+    return { id: 'yakuRemovedByCall', yakuId: nearest.id, tileIdx };
+  }
+  return { id: 'openHandWithoutPattern', tileIdx: listCalledTileIndexes(decomposition) };
+}
+
+export function analyzeNoYaku(
+  input: ScoringInput,
+  { decomposition, dora }: Evaluation,
+): NoYakuResult {
+  const isOpen = isOpenHand(input.hand);
+  // Never empty: any complete hand wins once it is closed and has declared riichi.
+  const nearYaku = findNearYaku(input, decomposition);
+  const noYakuReason: NoYakuReason = isOpen
+    ? explainOpenHand(nearYaku[0], decomposition)
+    : { id: 'closedRonWithoutRiichi', tileIdx: [] };
+  return {
+    valid: false,
+    isOpen,
+    ...decomposition,
+    uncountedDoraHan: sumHan(dora),
+    noYakuReason,
+    nearYaku,
+  };
+}

@@ -1,0 +1,32 @@
+import { evaluateHand } from '../evaluateHand';
+import { calculatePayments } from '../payments';
+import type { InputChange, NearYaku, NearYakuCause } from '../resultTypes';
+import type { ScoringInput } from '../types';
+import { findInputProblems } from '../validation/inputProblems';
+import type { YakuId } from '../yaku/yakuIds';
+import { applyInputChange } from './inputChange';
+
+/** A change that might give one of `yakuIds`, and the explanation to show if it does. */
+export interface Candidate {
+  yakuIds: readonly YakuId[];
+  change: InputChange;
+  explanation: NearYakuCause;
+  tileIdx: number[];
+}
+
+/** Scores the changed input, and returns a near yaku for each of `yakuIds` that it really has. */
+export function verifyCandidate(
+  input: ScoringInput,
+  { yakuIds, change, explanation, tileIdx }: Candidate,
+): NearYaku[] {
+  const changedInput = applyInputChange(input, change);
+  const evaluation = findInputProblems(changedInput).length === 0 && evaluateHand(changedInput);
+  if (!evaluation) {
+    return [];
+  }
+  const { context, rules } = changedInput;
+  const { points } = calculatePayments(evaluation.value.basicPoints, context, rules);
+  return evaluation.yaku
+    .filter(({ id }) => yakuIds.includes(id))
+    .map(({ id }) => ({ id, ...explanation, tileIdx, change, points }));
+}

@@ -1,0 +1,93 @@
+import { listSetTileIndexes } from '../handFeatures';
+import { isCalledMeld, isOpenHand } from '../melds';
+import type { Decomposition } from '../resultTypes';
+import { listHandTiles } from '../tiles';
+import type { ScoringInput } from '../types';
+import type { Candidate } from './candidate';
+
+// Candidates that keep the tiles and change how the hand was played or which rules apply.
+
+export function listCalledTileIndexes({ sets }: Decomposition): number[] {
+  return listSetTileIndexes(
+    sets.filter(({ meldType }) => meldType && isCalledMeld({ type: meldType })),
+  );
+}
+
+export function proposeOpenTanyao(_input: ScoringInput, decomposition: Decomposition): Candidate[] {
+  return [
+    {
+      yakuIds: ['tanyao'],
+      change: { rules: { openTanyao: true } },
+      explanation: { cause: 'openTanyaoDisabled' },
+      tileIdx: listCalledTileIndexes(decomposition),
+    },
+  ];
+}
+
+export function proposeRiichi(): Candidate[] {
+  return [
+    {
+      yakuIds: ['riichi'],
+      change: { context: { riichi: 'riichi' } },
+      explanation: { cause: 'riichiNotDeclared' },
+      tileIdx: [],
+    },
+  ];
+}
+
+export function proposeTsumo({ hand }: ScoringInput): Candidate[] {
+  return [
+    {
+      yakuIds: [isOpenHand(hand) ? 'sanankou' : 'menzenTsumo'],
+      change: { context: { winType: 'tsumo' } },
+      explanation: { cause: 'notSelfDrawn' },
+      tileIdx: [listHandTiles(hand).length - 1],
+    },
+  ];
+}
+
+export function proposeClosedHand(_input: ScoringInput, decomposition: Decomposition): Candidate[] {
+  return [
+    {
+      yakuIds: ['menzenTsumo', 'pinfu', 'iipeikou', 'ryanpeikou'],
+      change: { removeCalls: true },
+      explanation: { cause: 'openHand' },
+      tileIdx: listCalledTileIndexes(decomposition),
+    },
+  ];
+}
+
+export function proposeClosedRiichi(
+  _input: ScoringInput,
+  decomposition: Decomposition,
+): Candidate[] {
+  return [
+    {
+      yakuIds: ['riichi'],
+      change: { removeCalls: true, context: { riichi: 'riichi' } },
+      explanation: { cause: 'openHand' },
+      tileIdx: listCalledTileIndexes(decomposition),
+    },
+  ];
+}
+
+/** Proposes each concealed tile as the winning tile of the same 14 tiles. */
+export function proposePinfuWait(
+  { hand }: ScoringInput,
+  { sets, winSetIndex, wait }: Decomposition,
+): Candidate[] {
+  if (hand.melds.length > 0) {
+    return [];
+  }
+  return hand.concealed.map((tile, tileIndex) => ({
+    yakuIds: ['pinfu'],
+    change: {
+      replacements: [
+        { tileIndex, tile: hand.winTile },
+        { tileIndex: hand.concealed.length, tile },
+      ],
+    },
+    explanation: { cause: 'pinfuWait', wait },
+    tileIdx: sets[winSetIndex].tileIdx,
+  }));
+}

@@ -1,0 +1,161 @@
+import type { Decomposition, HandSet, InputChange, TileReplacement } from '../resultTypes';
+import { DRAGONS, listHandTiles, TILE_CODES, TILE_INFO, WINDS } from '../tiles';
+import type { ScoringInput, TileCode } from '../types';
+import { findWaits } from '../waits';
+import { listYakuhaiReasons } from '../yaku/honorYaku';
+import type { YakuId } from '../yaku/yakuIds';
+import type { Candidate } from './candidate';
+
+// Candidates that replace one tile or one set of equal tiles.
+
+/** Yaku that put a condition on every tile or set, so that one tile can block them. */
+const WHOLE_HAND_YAKU: readonly YakuId[] = [
+  'tanyao',
+  'pinfu',
+  'chanta',
+  'junchan',
+  'honitsu',
+  'chinitsu',
+];
+
+/** Yaku that consist of particular sets, so that one tile can be missing from them. */
+const PATTERN_YAKU: readonly YakuId[] = [
+  'iipeikou',
+  'chiitoitsu',
+  'toitoi',
+  'sanankou',
+  'sanshokuDoujun',
+  'sanshokuDoukou',
+  'ittsu',
+];
+
+function createReplacement(tileIndex: number, code: TileCode): TileReplacement {
+  return { tileIndex, tile: { code, red: false } };
+}
+
+function createChange(tileIdx: number[], code: TileCode): InputChange {
+  return { replacements: tileIdx.map(tileIndex => createReplacement(tileIndex, code)) };
+}
+
+/** A hand without a yaku has the standard shape, and therefore exactly one pair. */
+function getPair({ sets }: Decomposition): HandSet {
+  return sets.filter(set => set.kind === 'pair')[0];
+}
+
+/** In a hand without a yaku, every wind triplet is a guest wind. */
+export function proposeValueTriplet(
+  { context }: ScoringInput,
+  { sets }: Decomposition,
+): Candidate[] {
+  const valueCodes = [context.seatWind, context.roundWind, ...DRAGONS];
+  return sets
+    .filter(({ kind, code }) => kind !== 'pair' && TILE_INFO[code].category === 'wind')
+    .flatMap(({ code, tileIdx }) =>
+      valueCodes.map((valueCode): Candidate => ({
+        yakuIds: ['yakuhai'],
+        change: createChange(tileIdx, valueCode),
+        explanation: { cause: 'guestWind', code },
+        tileIdx,
+      })),
+    );
+}
+
+/** Extends the pair to a triplet, and reduces one concealed set to the new pair. */
+export function proposeThirdValueTile(
+  _input: ScoringInput,
+  decomposition: Decomposition,
+): Candidate[] {
+  const pair = getPair(decomposition);
+  return decomposition.sets
+    .filter(set => set !== pair && set.meldType === null)
+    .map(({ code, tileIdx }) => ({
+      yakuIds: ['yakuhai'],
+      change: {
+        replacements: [
+          createReplacement(tileIdx[1], code),
+          createReplacement(tileIdx[2], pair.code),
+        ],
+      },
+      explanation: { cause: 'pairNotTriplet', code: pair.code },
+      tileIdx: pair.tileIdx,
+    }));
+}
+
+export function proposePinfuPair(
+  { hand, context }: ScoringInput,
+  decomposition: Decomposition,
+): Candidate[] {
+  const { code, tileIdx } = getPair(decomposition);
+  if (hand.melds.length > 0 || listYakuhaiReasons(code, context).length === 0) {
+    return [];
+  }
+  // Only honors are tried: a suited pair could combine with the sequences and change the wait.
+  return WINDS.map(wind => ({
+    yakuIds: ['pinfu'],
+    change: createChange(tileIdx, wind),
+    explanation: { cause: 'pinfuPair', code },
+    tileIdx,
+  }));
+}
+
+export function proposeOtherPair(_input: ScoringInput, decomposition: Decomposition): Candidate[] {
+  const { code, tileIdx } = getPair(decomposition);
+  return TILE_CODES.map(replacement => ({
+    yakuIds: ['tanyao', 'chanta', 'honitsu'],
+    change: createChange(tileIdx, replacement),
+    explanation: { cause: 'blockingTile', code, replacement },
+    tileIdx,
+  }));
+}
+
+/** Returns the codes that might keep the hand complete in place of one tile of `set`. */
+function listSubstitutes(
+  { hand, rules }: ScoringInput,
+  set: HandSet,
+  tileIndex: number,
+): TileCode[] {
+  if (set.meldType === null) {
+    // The winning tile fills the gap; if it is itself the replaced tile, nothing moves.
+    const concealed = hand.concealed.map((tile, index) =>
+      index === tileIndex ? hand.winTile : tile,
+    );
+    return findWaits({ concealed, melds: hand.melds }, rules);
+  }
+  // A chi shifts by one rank when an end tile moves three ranks to the other end.
+  const { ordinal } = TILE_INFO[listHandTiles(hand)[tileIndex].code];
+  return set.meldType === 'chi'
+    ? TILE_CODES.filter((_code, other) => Math.abs(other - ordinal) === 3)
+    : [];
+}
+
+export function proposeOtherTile(input: ScoringInput, { sets }: Decomposition): Candidate[] {
+  const tiles = listHandTiles(input.hand);
+
+  function createCandidates(tileIndex: number, replacement: TileCode): Candidate[] {
+    const { code } = tiles[tileIndex];
+    const tileIdx = [tileIndex];
+    const change = createChange(tileIdx, replacement);
+    return [
+      {
+        yakuIds: WHOLE_HAND_YAKU,
+        change,
+        explanation: { cause: 'blockingTile', code, replacement },
+        tileIdx,
+      },
+      {
+        yakuIds: PATTERN_YAKU,
+        change,
+        explanation: { cause: 'missingTile', code, replacement },
+        tileIdx,
+      },
+    ];
+  }
+
+  return sets.flatMap(set =>
+    set.tileIdx.flatMap(tileIndex =>
+      listSubstitutes(input, set, tileIndex)
+        .filter(replacement => replacement !== tiles[tileIndex].code)
+        .flatMap(replacement => createCandidates(tileIndex, replacement)),
+    ),
+  );
+}
