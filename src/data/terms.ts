@@ -56,7 +56,7 @@ interface TermText {
 export interface Term {
   id: TermId;
   /** Tile notation in which spaces separate groups. */
-  tiles?: string[];
+  tiles?: string;
   /** Additional search keywords in any language. */
   aliases: string[];
   text: Localized<TermText>;
