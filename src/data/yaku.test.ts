@@ -1,0 +1,130 @@
+import { scoreHand } from '../scoring/scoreHand';
+import { listHandTiles } from '../scoring/tiles';
+import { YAKU_IDS } from '../scoring/yaku/yakuIds';
+import {
+  getInvalidExample,
+  getValidExample,
+  getYakuEntry,
+  YAKU_ENTRIES,
+  YAKU_GROUPS,
+} from './yaku';
+
+const FREQUENCIES = ['veryCommon', 'common', 'uncommon', 'rare', 'veryRare'];
+const INCOMPLETE_EXAMPLE_IDS = ['chiitoitsu', 'kokushi'];
+const COMPLETE_EXAMPLE_IDS = YAKU_IDS.filter(id => !INCOMPLETE_EXAMPLE_IDS.includes(id));
+
+function scoreExample({ hand, context, rules }) {
+  return scoreHand(hand, context, rules);
+}
+
+function listYakuIds(example) {
+  const result = scoreExample(example);
+  return result.valid ? result.yaku.map(yaku => yaku.id) : [];
+}
+
+function formatTiles({ hand }, tileIndexes) {
+  return tileIndexes.map(index => listHandTiles(hand)[index].code).join(' ');
+}
+
+function formatGroups(example, groups) {
+  return groups.map(group => formatTiles(example, group.tileIdx)).sort();
+}
+
+describe('YAKU_ENTRIES', () => {
+  it('has 38 entries', () => {
+    expect(YAKU_ENTRIES).toHaveLength(38);
+  });
+
+  it('takes closed and open han from the engine', () => {
+    expect(getYakuEntry('honitsu')).toMatchObject({ closedHan: 3, openHan: 2 });
+  });
+});
+
+describe('YAKU_GROUPS', () => {
+  it('groups the entries by ascending closed han', () => {
+    expect(YAKU_GROUPS.map(group => [group.closedHan, group.entries.length])).toEqual([
+      [1, 11],
+      [2, 11],
+      [3, 3],
+      [6, 1],
+      [13, 12],
+    ]);
+  });
+
+  it.each(YAKU_GROUPS)('lists the common $closedHan han yaku first', ({ entries }) => {
+    const expected = FREQUENCIES.flatMap(frequency =>
+      entries.filter(entry => entry.frequency === frequency),
+    );
+
+    expect(entries).toEqual(expected);
+  });
+});
+
+describe('getValidExample', () => {
+  it.each(YAKU_IDS)('has the yaku %s', id => {
+    expect(listYakuIds(getValidExample(getYakuEntry(id)))).toContain(id);
+  });
+
+  it.each(YAKU_IDS.filter(id => id !== 'kokushi'))('groups %s as the engine does', id => {
+    const example = getValidExample(getYakuEntry(id));
+    const { sets } = scoreExample(example);
+
+    expect(formatGroups(example, example.groups)).toEqual(formatGroups(example, sets));
+  });
+
+  it('marks the tiles that form the yaku', () => {
+    const example = getValidExample(getYakuEntry('yakuhai'));
+
+    expect(formatTiles(example, example.markedTileIndexes)).toBe('R R R');
+  });
+});
+
+describe('getInvalidExample', () => {
+  it.each(COMPLETE_EXAMPLE_IDS)('lacks the yaku %s', id => {
+    expect(listYakuIds(getInvalidExample(getYakuEntry(id)))).not.toContain(id);
+  });
+
+  it.each(INCOMPLETE_EXAMPLE_IDS)('has no winning shape for %s', id => {
+    expect(() => scoreExample(getInvalidExample(getYakuEntry(id)))).toThrow('noWinningShape');
+  });
+
+  it.each([
+    ['riichi', []],
+    ['ippatsu', ['riichi']],
+    ['haitei', ['houtei']],
+    ['doubleRiichi', ['riichi']],
+    ['honroutou', ['chanta']],
+    ['junchan', ['chanta']],
+    ['ryanpeikou', ['pinfu', 'iipeikou']],
+    ['chinitsu', ['honitsu']],
+    ['suuankou', ['toitoi', 'sanankou']],
+    ['daisangen', ['yakuhai', 'yakuhai', 'shousangen']],
+    ['chinroutou', ['honroutou', 'toitoi']],
+    ['chuuren', ['chinitsu']],
+    ['daisuushii', ['shousuushii']],
+    ['suukantsu', ['toitoi', 'sankantsu']],
+  ])('has the yaku that the reason of %s names instead', (id, expected) => {
+    expect(listYakuIds(getInvalidExample(getYakuEntry(id)))).toEqual(expected);
+  });
+
+  it.each(COMPLETE_EXAMPLE_IDS)('groups %s as the engine does', id => {
+    const example = getInvalidExample(getYakuEntry(id));
+    const { sets } = scoreExample(example);
+
+    expect(formatGroups(example, example.groups)).toEqual(formatGroups(example, sets));
+  });
+
+  it('marks the tile that blocks the yaku', () => {
+    const example = getInvalidExample(getYakuEntry('tanyao'));
+
+    expect(formatTiles(example, example.markedTileIndexes)).toBe('9s');
+  });
+
+  it('marks no index outside its hand', () => {
+    const outOfRangeIndexes = YAKU_ENTRIES.map(getInvalidExample).flatMap(example =>
+      example.markedTileIndexes.filter(index => !listHandTiles(example.hand)[index]),
+    );
+
+    expect(outOfRangeIndexes).toEqual([]);
+  });
+});
