@@ -1,0 +1,61 @@
+import type { MeldType } from '../../../scoring/types';
+import { getGroupWidth } from '../TileGroup/tileGroupLayout';
+
+export const SET_GAP = 5;
+
+/** Below this width a tile is hard to read, so the hand takes another row instead. */
+const MIN_TILE_WIDTH = 19;
+
+export interface DisplayedSet {
+  tileIdx: readonly number[];
+  meldType?: MeldType | null;
+}
+
+interface HandLayoutLimits {
+  width: number;
+  maxTileWidth: number;
+  preferredRowCount: number;
+}
+
+interface HandLayout {
+  tileWidth: number;
+  rows: DisplayedSet[][];
+}
+
+function wrapSets(
+  sets: readonly DisplayedSet[],
+  width: number,
+  tileWidth: number,
+): DisplayedSet[][] {
+  const rows: DisplayedSet[][] = [];
+  let remainingWidth = 0;
+  for (const set of sets) {
+    const setWidth = getGroupWidth(set.tileIdx.length, tileWidth, set.meldType);
+    if (setWidth > remainingWidth) {
+      rows.push([]);
+      remainingWidth = width;
+    }
+    rows[rows.length - 1].push(set);
+    remainingWidth -= setWidth + SET_GAP;
+  }
+  return rows;
+}
+
+/** Finds the largest tile width at which whole sets fit in `preferredRowCount` rows. */
+export function calculateHandLayout(
+  sets: readonly DisplayedSet[],
+  limits: HandLayoutLimits,
+): HandLayout {
+  const { width, maxTileWidth, preferredRowCount } = limits;
+  for (
+    let tileWidth = Math.max(maxTileWidth, MIN_TILE_WIDTH);
+    tileWidth >= MIN_TILE_WIDTH;
+    tileWidth -= 0.5
+  ) {
+    const rows = wrapSets(sets, width, tileWidth);
+    if (rows.length <= preferredRowCount) {
+      return { tileWidth, rows };
+    }
+  }
+  return calculateHandLayout(sets, { ...limits, preferredRowCount: preferredRowCount + 1 });
+}

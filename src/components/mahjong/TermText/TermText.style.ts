@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '../../../styles/theme';
+
+export default StyleSheet.create({
+  link: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: colors.accent,
+  },
+});

@@ -1,0 +1,34 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tile } from '../../../scoring/types';
+import { colors } from '../../../styles/theme';
+import Icon from '../../ui/Icon/Icon';
+import TileView, { type TileEmphasis } from '../TileView/TileView';
+import styles from './TileArrow.style';
+
+interface TileArrowProps {
+  source: Tile;
+  target: Tile;
+  tileWidth: number;
+  sourceEmphasis?: TileEmphasis;
+  targetEmphasis?: TileEmphasis;
+}
+
+/** One tile that points to another: an indicator and its dora, or a tile and its replacement. */
+export default function TileArrow({
+  source,
+  target,
+  tileWidth,
+  sourceEmphasis,
+  targetEmphasis,
+}: TileArrowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <TileView tile={source} width={tileWidth} emphasis={sourceEmphasis} />
+      <Icon icon={ArrowRight} size={tileWidth / 2} color={colors.accent} />
+      <TileView tile={target} width={tileWidth} emphasis={targetEmphasis} />
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+/** Every key that the app writes to the key-value storage. */
+export const PERSISTED_KEYS = {
+  settings: 'settings',
+  lessonProgress: 'lessonProgress',
+  quota: 'quota',
+  /** Followed by the entry's id. */
+  historyEntryPrefix: 'history:',
+} as const;
