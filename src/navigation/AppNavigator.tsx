@@ -1,0 +1,77 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import ToastHost from '../components/ui/ToastHost/ToastHost';
+import type { OrientationLock } from '../services/deviceServices';
+import { useServices } from '../services/ServicesContext';
+import { colors } from '../styles/theme';
+import styles from './AppNavigator.style';
+import RootStack from './RootStack';
+import type { RouteName, RouteParams } from './routes';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.launch },
+};
+
+/** These routes hide the banner and the status bar. Every other route is portrait. */
+const FULL_SCREEN_ORIENTATIONS: Partial<Record<RouteName, OrientationLock>> = {
+  Camera: 'landscape',
+  TableDisplay: 'none',
+};
+
+interface AppNavigatorProps {
+  initialState?: InitialState;
+}
+
+export default function AppNavigator({ initialState }: AppNavigatorProps): ReactElement {
+  const { adProvider, orientation } = useServices();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  const [orientationLock, setOrientationLock] = useState<OrientationLock>('portrait');
+  const isFullScreen = orientationLock !== 'portrait';
+
+  useEffect(() => {
+    orientation.setOrientationLock(orientationLock);
+  }, [orientation, orientationLock]);
+
+  function updateOrientationLock(): void {
+    const routeName = navigationRef.getCurrentRoute()?.name ?? 'Home';
+    setOrientationLock(FULL_SCREEN_ORIENTATIONS[routeName] ?? 'portrait');
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      initialState={initialState}
+      onReady={updateOrientationLock}
+      onStateChange={updateOrientationLock}
+    >
+      <StatusBar barStyle="light-content" hidden={isFullScreen} />
+      <View style={styles.screens}>
+        <RootStack />
+        <ToastHost />
+      </View>
+      <View
+        style={[
+          styles.banner,
+          { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+          isFullScreen && styles.hidden,
+        ]}
+      >
+        <adProvider.Banner
+          onOpenLesson={lessonId => navigationRef.navigate('Lesson', { lessonId })}
+        />
+      </View>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,49 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { WinResult } from '../scoring/resultTypes';
+import type { Hand, RuleSettings, WinContext } from '../scoring/types';
+import type { YakuId } from '../scoring/yaku/yakuIds';
+
+export type HandSource = 'camera' | 'manual';
+
+export interface ScoreInput {
+  hand: Hand;
+  context: WinContext;
+  rules: RuleSettings;
+}
+
+export type ResultParams = ScoreInput &
+  (
+    | { origin: 'draft'; draftId: string; source: HandSource }
+    /** A history entry shows the result that it was saved with. */
+    | { origin: 'history'; result: WinResult; source: HandSource }
+    | { origin: 'example' }
+  );
+
+export type RouteParams = {
+  Home: undefined;
+  Camera: undefined;
+  Editor: undefined;
+  Questions: undefined;
+  Result: ResultParams;
+  TableDisplay: { result: WinResult; context: WinContext };
+  History: undefined;
+  Settings: undefined;
+  Learn: undefined;
+  Lessons: undefined;
+  Lesson: { lessonId: string };
+  Encyclopedia: undefined;
+  YakuDetail: { yakuId: YakuId };
+  ScoreTable: undefined;
+  Glossary: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+
+export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}
