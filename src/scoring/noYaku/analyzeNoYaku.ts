@@ -75,7 +75,7 @@ export function analyzeNoYaku(
   { decomposition, dora }: Evaluation,
 ): NoYakuResult {
   const isOpen = isOpenHand(input.hand);
-  // Never empty: any complete hand wins once it is closed and has declared riichi.
+  // Never empty: without its calls, any hand has riichi or a closed-only yakuman.
   const nearYaku = findNearYaku(input, decomposition);
   const noYakuReason: NoYakuReason = isOpen
     ? explainOpenHand(nearYaku[0], decomposition)

@@ -3,6 +3,8 @@ import { isCalledMeld, isOpenHand } from '../melds';
 import type { Decomposition } from '../resultTypes';
 import { listHandTiles } from '../tiles';
 import type { ScoringInput } from '../types';
+import { YAKU_IDS } from '../yaku/yakuIds';
+import { YAKU_HAN } from '../yaku/yakuList';
 import type { Candidate } from './candidate';
 
 // Candidates that keep the tiles and change how the hand was played or which rules apply.
@@ -49,7 +51,7 @@ export function proposeTsumo({ hand }: ScoringInput): Candidate[] {
 export function proposeClosedHand(_input: ScoringInput, decomposition: Decomposition): Candidate[] {
   return [
     {
-      yakuIds: ['menzenTsumo', 'pinfu', 'iipeikou', 'ryanpeikou'],
+      yakuIds: YAKU_IDS.filter(id => YAKU_HAN[id].openHan === null),
       change: { removeCalls: true },
       explanation: { cause: 'openHand' },
       tileIdx: listCalledTileIndexes(decomposition),

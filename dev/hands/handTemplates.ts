@@ -1,0 +1,60 @@
+import { parseTiles } from '../../src/scoring/notation';
+import { DRAGONS, SUITS, TILE_CODES, TILE_INFO, WINDS } from '../../src/scoring/tiles';
+import type { TileCode } from '../../src/scoring/types';
+import type { Random } from './random';
+
+/** The codes of a complete hand, grouped by set. It may need more than four copies of a tile. */
+export type HandTemplate = TileCode[][];
+
+const ORPHAN_CODES = TILE_CODES.filter(code => TILE_INFO[code].category !== 'simple');
+const PAIRS = TILE_CODES.map(code => [code, code]);
+const TRIPLETS = TILE_CODES.map(code => [code, code, code]);
+const SEQUENCES = Object.values(TILE_INFO)
+  .filter(({ rank }) => rank !== null && rank <= 7)
+  .map(({ ordinal }) => TILE_CODES.slice(ordinal, ordinal + 3));
+
+type SetFilter = (set: TileCode[]) => boolean;
+
+function parseCodes(notation: string): TileCode[] {
+  return parseTiles(notation).map(tile => tile.code);
+}
+
+function restrictToCodes(codes: readonly TileCode[]): SetFilter {
+  return set => set.every(code => codes.includes(code));
+}
+
+function createStandardTemplate(
+  random: Random,
+  isAllowed: SetFilter,
+  sequenceProbability: number = 0.75,
+): HandTemplate {
+  const sets = Array.from({ length: 4 }, () => {
+    const candidates = random.nextBoolean(sequenceProbability) ? SEQUENCES : TRIPLETS;
+    return random.pickItem(candidates.filter(isAllowed));
+  });
+  return [...sets, random.pickItem(PAIRS.filter(isAllowed))];
+}
+
+/** Narrow tile pools, which make the rare yaku and the ambiguous decompositions frequent. */
+const THEMED_TEMPLATES: readonly ((random: Random) => HandTemplate)[] = [
+  random => createStandardTemplate(random, set => !set.some(code => ORPHAN_CODES.includes(code))),
+  random => createStandardTemplate(random, set => set.some(code => ORPHAN_CODES.includes(code))),
+  random => createStandardTemplate(random, restrictToCodes(parseCodes('345m 345p 345s')), 0.5),
+  random => createStandardTemplate(random, restrictToCodes(parseCodes('234568s G')), 0.3),
+  random => createStandardTemplate(random, restrictToCodes(parseCodes('19m 19p 19s E')), 0),
+  random => createStandardTemplate(random, restrictToCodes([...WINDS, 'R', '2p']), 0),
+  random => createStandardTemplate(random, restrictToCodes([...DRAGONS, '4s', '7p']), 0),
+  random => {
+    const codes = parseCodes(`123456789${random.pickItem(SUITS)}`);
+    return createStandardTemplate(random, restrictToCodes([...codes, random.pickItem(WINDS)]));
+  },
+  random => [parseCodes(`1112345678999${1 + random.nextInteger(9)}${random.pickItem(SUITS)}`)],
+  random => random.shuffleItems(PAIRS).slice(0, 7),
+  random => [[...ORPHAN_CODES, random.pickItem(ORPHAN_CODES)]],
+];
+
+export function createHandTemplate(random: Random): HandTemplate {
+  return random.nextBoolean(0.4)
+    ? random.pickItem(THEMED_TEMPLATES)(random)
+    : createStandardTemplate(random, () => true);
+}
