@@ -65,13 +65,6 @@ describe('getValidExample', () => {
     expect(listYakuIds(getValidExample(getYakuEntry(id)))).toContain(id);
   });
 
-  it.each(YAKU_IDS.filter(id => id !== 'kokushi'))('groups %s as the engine does', id => {
-    const example = getValidExample(getYakuEntry(id));
-    const { sets } = scoreExample(example);
-
-    expect(formatGroups(example, example.groups)).toEqual(formatGroups(example, sets));
-  });
-
   it('marks the tiles that form the yaku', () => {
     const example = getValidExample(getYakuEntry('yakuhai'));
 
@@ -107,13 +100,6 @@ describe('getInvalidExample', () => {
     expect(listYakuIds(getInvalidExample(getYakuEntry(id)))).toEqual(expected);
   });
 
-  it.each(COMPLETE_EXAMPLE_IDS)('groups %s as the engine does', id => {
-    const example = getInvalidExample(getYakuEntry(id));
-    const { sets } = scoreExample(example);
-
-    expect(formatGroups(example, example.groups)).toEqual(formatGroups(example, sets));
-  });
-
   it('marks the tile that blocks the yaku', () => {
     const example = getInvalidExample(getYakuEntry('tanyao'));
 
@@ -126,5 +112,17 @@ describe('getInvalidExample', () => {
     );
 
     expect(outOfRangeIndexes).toEqual([]);
+  });
+});
+
+describe.each([
+  ['valid', getValidExample, YAKU_IDS.filter(id => id !== 'kokushi')],
+  ['invalid', getInvalidExample, COMPLETE_EXAMPLE_IDS],
+])('the groups of the %s example', (_name, getExample, ids) => {
+  it.each(ids)("equal the engine's sets for %s", id => {
+    const example = getExample(getYakuEntry(id));
+    const { sets } = scoreExample(example);
+
+    expect(formatGroups(example, example.groups)).toEqual(formatGroups(example, sets));
   });
 });
