@@ -1,7 +1,150 @@
+import uuid from 'react-native-uuid';
 import { createStore, type StoreApi } from 'zustand';
 
+import { dropImpossibleAnswers, setAnswers } from '../editor/answers';
+import { createDraftFromInput, createDraftFromScan } from '../editor/createDraft';
+import { EMPTY_DRAFT, type Answers, type Draft } from '../editor/draft';
+import {
+  AUTOMATIC_CURSOR,
+  enterTile,
+  type Cursor,
+  type EditorState,
+  type EntryMode,
+} from '../editor/editorState';
+import { isSameSlot, type Slot } from '../editor/slots';
+import { clearSlot } from '../editor/tileEdits';
+import type { HandSource } from '../navigation/routes';
+import type { RecognizedTile } from '../protocol/scan';
+import type { RuleSettings, ScoringInput, Tile } from '../scoring/types';
 import type { SettingsState } from './settingsStore';
 
-export function createDraftStore(_settingsStore: StoreApi<SettingsState>): StoreApi<object> {
-  return createStore(() => ({}));
+const MAX_UNDO_COUNT = 100;
+
+interface Snapshot {
+  draft: Draft;
+  /** Identifies one hand across its edits. */
+  draftId: string;
+}
+
+interface DraftData extends EditorState, Snapshot {
+  undoStack: readonly Snapshot[];
+  /** Whether the draft is unchanged since its score was shown. */
+  isScored: boolean;
+}
+
+export interface DraftState extends DraftData {
+  startNewHand(): void;
+  /** Keeps an unfinished hand, and starts a new one after a scored hand. */
+  prepareManualEntry(): void;
+  loadScan(tiles: readonly RecognizedTile[]): void;
+  loadHand(input: ScoringInput, source: HandSource): void;
+  enterTile(tile: Tile): void;
+  /** Selects `slot`, or deselects it if it is selected. */
+  toggleSelection(slot: Slot): void;
+  setEntryMode(mode: EntryMode): void;
+  clearSlot(slot: Slot): void;
+  /** Replaces the draft as one undoable edit. */
+  applyEdit(editedDraft: Draft, cursor?: Cursor): void;
+  /** Like `startNewHand`, but undoable. */
+  clearHand(): void;
+  undoEdit(): void;
+  updateAnswers(changes: Partial<Answers>): void;
+  markScored(): void;
+}
+
+function createDraftData(draft: Draft): DraftData {
+  return { draft, draftId: uuid.v4(), cursor: AUTOMATIC_CURSOR, undoStack: [], isScored: false };
+}
+
+function pushSnapshot({ undoStack, draft, draftId }: DraftData): Snapshot[] {
+  return [...undoStack, { draft, draftId }].slice(-MAX_UNDO_COUNT);
+}
+
+function popSnapshot({ undoStack, cursor }: DraftData, rules: RuleSettings): Partial<DraftData> {
+  // The tile of a kan question is not in the draft yet, so dropping the question undoes its tap.
+  if (cursor.kind === 'kanQuestion' || undoStack.length === 0) {
+    return { cursor: AUTOMATIC_CURSOR };
+  }
+  const { draft, draftId } = undoStack[undoStack.length - 1];
+  return {
+    draft: dropImpossibleAnswers(draft, rules),
+    draftId,
+    cursor: AUTOMATIC_CURSOR,
+    undoStack: undoStack.slice(0, -1),
+    isScored: false,
+  };
+}
+
+/** Undo reverts only tile edits, so the snapshots of this hand receive the answers too. */
+function recordAnswers(
+  data: DraftData,
+  changes: Partial<Answers>,
+  rules: RuleSettings,
+): Partial<DraftData> {
+  return {
+    draft: dropImpossibleAnswers(setAnswers(data.draft, changes), rules),
+    cursor: AUTOMATIC_CURSOR,
+    undoStack: data.undoStack.map(({ draft, draftId }) => ({
+      draft: draftId === data.draftId ? setAnswers(draft, changes) : draft,
+      draftId,
+    })),
+    isScored: false,
+  };
+}
+
+export function createDraftStore(settingsStore: StoreApi<SettingsState>): StoreApi<DraftState> {
+  const getRules = (): RuleSettings => settingsStore.getState().rules;
+
+  const draftStore = createStore<DraftState>((set, get) => ({
+    ...createDraftData(EMPTY_DRAFT),
+    startNewHand: () => set(createDraftData(EMPTY_DRAFT)),
+    prepareManualEntry() {
+      if (get().isScored) {
+        get().startNewHand();
+      }
+    },
+    loadScan: tiles => set(createDraftData(createDraftFromScan(tiles, getRules()))),
+    loadHand(input, source) {
+      const draft = dropImpossibleAnswers(createDraftFromInput(input, source), getRules());
+      set({ ...createDraftData(draft), isScored: true });
+    },
+    enterTile(tile) {
+      const nextState = enterTile(get(), tile, getRules());
+      if (nextState?.cursor.kind === 'kanQuestion') {
+        set({ cursor: nextState.cursor });
+      } else if (nextState) {
+        get().applyEdit(nextState.draft, nextState.cursor);
+      }
+    },
+    toggleSelection(slot) {
+      const { cursor } = get();
+      const isSelected = cursor.kind === 'selection' && isSameSlot(cursor.slot, slot);
+      set({ cursor: isSelected ? AUTOMATIC_CURSOR : { kind: 'selection', slot } });
+    },
+    setEntryMode: mode =>
+      set({ cursor: mode === 'tile' ? AUTOMATIC_CURSOR : { kind: 'call', callType: mode } }),
+    clearSlot: slot => get().applyEdit(clearSlot(get().draft, slot)),
+    applyEdit: (editedDraft, cursor = AUTOMATIC_CURSOR) =>
+      set(state => ({
+        draft: dropImpossibleAnswers(editedDraft, getRules()),
+        cursor,
+        undoStack: pushSnapshot(state),
+        isScored: false,
+      })),
+    clearHand: () =>
+      set(state => ({ ...createDraftData(EMPTY_DRAFT), undoStack: pushSnapshot(state) })),
+    undoEdit: () => set(state => popSnapshot(state, getRules())),
+    updateAnswers: changes => set(state => recordAnswers(state, changes, getRules())),
+    markScored: () => set({ isScored: true, cursor: AUTOMATIC_CURSOR }),
+  }));
+
+  settingsStore.subscribe(({ rules }, previousSettings) => {
+    if (rules !== previousSettings.rules) {
+      draftStore.setState(({ draft }) => ({
+        draft: dropImpossibleAnswers(draft, rules),
+        cursor: AUTOMATIC_CURSOR,
+      }));
+    }
+  });
+  return draftStore;
 }
