@@ -3,6 +3,6 @@ export const PERSISTED_KEYS = {
   settings: 'settings',
   lessonProgress: 'lessonProgress',
   quota: 'quota',
-  /** Followed by the entry's id. */
+  /** Followed by `<createdAt>:<id>`. */
   historyEntryPrefix: 'history:',
 } as const;

@@ -7,17 +7,11 @@ import { DEFAULT_RULES } from '../scoring/defaults';
 import type { RuleSettings } from '../scoring/types';
 import { createPersistOptions } from './createPersistOptions';
 import { PERSISTED_KEYS } from './persistedKeys';
+import { rulesSchema } from './rulesSchema';
 import type { PersistedStore, StoreDependencies } from './storeTypes';
 
 const settingsSchema = z.object({
-  rules: z.object({
-    players: z.literal([3, 4]),
-    redDora: z.boolean(),
-    openTanyao: z.boolean(),
-    kiriageMangan: z.boolean(),
-    sanmaTsumo: z.enum(['loss', 'split']),
-    northDora: z.boolean(),
-  }),
+  rules: rulesSchema,
   language: z.enum([...LANGUAGES, 'system']),
   hasTileLabels: z.boolean(),
   isHapticsEnabled: z.boolean(),
@@ -52,6 +46,8 @@ export function createSettingsStore({
         storage: services.storage,
         key: PERSISTED_KEYS.settings,
         schema: settingsSchema,
+        // Scoring under the default rules without saying so would give wrong scores.
+        onReadError: () => showToast({ kind: 'error', messageKey: 'settings.loadFailed' }),
         onWriteError: () => showToast({ kind: 'error', messageKey: 'common.saveFailed' }),
       }),
     ),
