@@ -1,51 +1,59 @@
-import { listMeldTileIndexes } from './melds';
-import type { Decomposition, HandSet, SetKind, WaitKind } from './resultTypes';
-import { compareTiles, countTiles, listHandTiles, TILE_CODES, TILE_INFO } from './tiles';
-import type { Hand, MeldType, Tile, TileCode } from './types';
-import { findPartitions, hasWaitingSize, type SetPattern } from './winShapes';
+import type { Decomposition, HandSet, WaitKind } from './resultTypes';
+import { createZeroCounts, TILE_CODES, TILE_INFO } from './tiles';
+import { NO_TILE, type TileTable } from './tileTable';
+import type { Hand, MeldType, TileCode } from './types';
+import { findPartitions, type SetPattern } from './winShapes';
 
-const MELD_SET_KINDS: Record<MeldType, SetKind> = {
-  chi: 'sequence',
-  pon: 'triplet',
-  kan_open: 'kan',
-  kan_closed: 'kan',
-  kan_added: 'kan',
-};
+function createMeldSet(meldType: MeldType, start: number, ordinals: number[]): HandSet {
+  const lowest = Math.min(ordinals[start], ordinals[start + 1], ordinals[start + 2]);
+  const code = TILE_CODES[lowest];
+  if (meldType === 'chi') {
+    const tileIdx = [0, 1, 2].map(offset => ordinals.indexOf(lowest + offset, start));
+    return { kind: 'sequence', code, meldType, tileIdx };
+  }
+  return meldType === 'pon'
+    ? { kind: 'triplet', code, meldType, tileIdx: [start, start + 1, start + 2] }
+    : { kind: 'kan', code, meldType, tileIdx: [start, start + 1, start + 2, start + 3] };
+}
 
-const ASSIGNED = -1;
-
-function createMeldSets(hand: Hand, tiles: Tile[]): HandSet[] {
-  return listMeldTileIndexes(hand).map((tileIdx, meldIndex) => {
-    const meldType = hand.melds[meldIndex].type;
-    if (meldType === 'chi') {
-      tileIdx.sort((first, second) => compareTiles(tiles[first], tiles[second]));
-    }
-    return { kind: MELD_SET_KINDS[meldType], code: tiles[tileIdx[0]].code, meldType, tileIdx };
+function createMeldSets({ concealed, melds }: Hand, ordinals: number[]): HandSet[] {
+  let start = concealed.length;
+  return melds.map(meld => {
+    const set = createMeldSet(meld.type, start, ordinals);
+    start += meld.tiles.length;
+    return set;
   });
 }
 
 /** Gives each pattern its tiles, with the winning tile in `patterns[winSetIndex]`. */
 function createConcealedSets(
-  hand: Hand,
+  looseOrdinals: number[],
   patterns: SetPattern[],
   winSetIndex: number,
-  winTileIndex: number,
 ): HandSet[] {
-  const unassignedOrdinals = hand.concealed.map(tile => TILE_INFO[tile.code].ordinal);
-  const winPosition = patterns[winSetIndex].ordinals.lastIndexOf(
-    TILE_INFO[hand.winTile.code].ordinal,
-  );
-  return patterns.map(({ kind, ordinals }, setIndex) => {
-    const tileIdx = ordinals.map((ordinal, position) => {
-      if (setIndex === winSetIndex && position === winPosition) {
-        return winTileIndex;
-      }
-      const tileIndex = unassignedOrdinals.indexOf(ordinal);
-      unassignedOrdinals[tileIndex] = ASSIGNED;
-      return tileIndex;
-    });
-    return { kind, code: TILE_CODES[ordinals[0]], meldType: null, tileIdx };
-  });
+  const unassignedOrdinals = looseOrdinals.slice();
+
+  function assignTile(ordinal: number): number {
+    const tileIndex = unassignedOrdinals.indexOf(ordinal);
+    unassignedOrdinals[tileIndex] = NO_TILE;
+    return tileIndex;
+  }
+
+  function createSet({ kind, ordinals }: SetPattern): HandSet {
+    return {
+      kind,
+      code: TILE_CODES[ordinals[0]],
+      meldType: null,
+      tileIdx: ordinals.map(assignTile),
+    };
+  }
+
+  // The winning tile has the highest index, so it goes to the set that is created last.
+  const otherPatterns = patterns.slice();
+  otherPatterns.splice(winSetIndex, 1);
+  const sets = otherPatterns.map(createSet);
+  sets.splice(winSetIndex, 0, createSet(patterns[winSetIndex]));
+  return sets;
 }
 
 function classifyWait({ kind, ordinals }: SetPattern, winCode: TileCode): WaitKind {
@@ -63,23 +71,27 @@ function classifyWait({ kind, ordinals }: SetPattern, winCode: TileCode): WaitKi
 
 /**
  * Returns every division of `hand` into sets, once for each set that can hold the winning tile.
- * The list is empty when the hand has no winning shape. Melds must be well formed.
+ * The list is empty when the hand has no winning shape. The tile count and melds must be valid.
  */
-export function decomposeHand(hand: Hand): Decomposition[] {
-  if (!hasWaitingSize(hand)) {
-    return [];
-  }
-  const tiles = listHandTiles(hand);
-  const meldSets = createMeldSets(hand, tiles);
-  const winCode = hand.winTile.code;
-  const winOrdinal = TILE_INFO[winCode].ordinal;
+export function decomposeHand(hand: Hand, { handOrdinals }: TileTable): Decomposition[] {
+  const winTileIndex = handOrdinals.length - 1;
+  const winOrdinal = handOrdinals[winTileIndex];
+  const looseOrdinals = handOrdinals.slice().fill(NO_TILE, hand.concealed.length, winTileIndex);
+  const looseCounts = createZeroCounts();
+  looseCounts[winOrdinal] = 1;
+  handOrdinals.slice(0, hand.concealed.length).forEach(ordinal => {
+    looseCounts[ordinal] += 1;
+  });
+  const meldSets = createMeldSets(hand, handOrdinals);
   const decompositions: Decomposition[] = [];
-  findPartitions(countTiles([...hand.concealed, hand.winTile])).forEach(({ shape, patterns }) => {
+  findPartitions(looseCounts).forEach(({ shape, patterns }) => {
     patterns.forEach((pattern, winSetIndex) => {
-      if (pattern.ordinals.includes(winOrdinal)) {
-        const sets = createConcealedSets(hand, patterns, winSetIndex, tiles.length - 1);
+      // Of two identical sequences, only the first needs to hold the winning tile.
+      if (pattern.ordinals.includes(winOrdinal) && patterns.indexOf(pattern) === winSetIndex) {
+        const sets = createConcealedSets(looseOrdinals, patterns, winSetIndex);
         sets.push(...meldSets);
-        const wait = shape === 'thirteenOrphans' ? 'kokushi' : classifyWait(pattern, winCode);
+        const wait =
+          shape === 'thirteenOrphans' ? 'kokushi' : classifyWait(pattern, hand.winTile.code);
         decompositions.push({ shape, sets, winSetIndex, wait });
       }
     });

@@ -1,14 +1,7 @@
 import type { DoraKind, ScoredDora } from './resultTypes';
-import {
-  DRAGONS,
-  findTileIndexes,
-  isCodeInPlay,
-  listHandTiles,
-  RANKS,
-  SUITS,
-  WINDS,
-} from './tiles';
-import type { Hand, RuleSettings, Tile, TileCode, WinContext } from './types';
+import { DRAGONS, isCodeInPlay, RANKS, SUITS, TILE_INFO, WINDS } from './tiles';
+import type { TileTable } from './tileTable';
+import type { RuleSettings, ScoringInput, Tile, TileCode } from './types';
 
 const DORA_CYCLES: readonly (readonly TileCode[])[] = [
   ...SUITS.map(suit => RANKS.map((rank): TileCode => `${rank}${suit}`)),
@@ -30,29 +23,42 @@ export function getDoraCode(indicator: TileCode, rules: Pick<RuleSettings, 'play
 
 /** Returns the kinds of dora that add at least one han. */
 export function findDora(
-  hand: Hand,
-  { doraIndicators, uraIndicators, riichi }: WinContext,
-  rules: RuleSettings,
+  { hand, context, rules }: ScoringInput,
+  { handOrdinals, redIndexes }: TileTable,
 ): ScoredDora[] {
-  const tiles = listHandTiles(hand);
+  const dora: ScoredDora[] = [];
 
-  function countIndicatedDora(kind: DoraKind, indicators: Tile[]): ScoredDora {
-    const dora: ScoredDora = { kind, han: 0, tileIdx: [] };
+  function addIndicatedDora(kind: DoraKind, indicators: Tile[]): void {
+    const tileIdx: number[] = [];
+    let han = 0;
     indicators.forEach(indicator => {
       const code = getDoraCode(indicator.code, rules);
-      const tileIdx = findTileIndexes(tiles, tile => tile.code === code);
-      dora.han += tileIdx.length + (code === 'N' ? hand.northCount : 0);
-      dora.tileIdx.push(...tileIdx.filter(index => !dora.tileIdx.includes(index)));
+      const { ordinal } = TILE_INFO[code];
+      han += code === 'N' ? hand.northCount : 0;
+      let tileIndex = handOrdinals.indexOf(ordinal);
+      while (tileIndex !== -1) {
+        han += 1;
+        if (!tileIdx.includes(tileIndex)) {
+          tileIdx.push(tileIndex);
+        }
+        tileIndex = handOrdinals.indexOf(ordinal, tileIndex + 1);
+      }
     });
-    return dora;
+    if (han > 0) {
+      dora.push({ kind, han, tileIdx });
+    }
   }
 
-  const redTileIdx = findTileIndexes(tiles, tile => tile.red);
-  const allKinds: ScoredDora[] = [
-    countIndicatedDora('dora', doraIndicators),
-    countIndicatedDora('ura', riichi === 'none' ? [] : uraIndicators),
-    { kind: 'red', han: redTileIdx.length, tileIdx: redTileIdx },
-    { kind: 'north', han: hand.northCount, tileIdx: [] },
-  ];
-  return allKinds.filter(dora => dora.han > 0);
+  addIndicatedDora('dora', context.doraIndicators);
+  if (context.riichi !== 'none') {
+    addIndicatedDora('ura', context.uraIndicators);
+  }
+  const redTileIdx = redIndexes.filter(index => index < handOrdinals.length);
+  if (redTileIdx.length > 0) {
+    dora.push({ kind: 'red', han: redTileIdx.length, tileIdx: redTileIdx });
+  }
+  if (hand.northCount > 0) {
+    dora.push({ kind: 'north', han: hand.northCount, tileIdx: [] });
+  }
+  return dora;
 }

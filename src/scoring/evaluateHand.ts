@@ -6,8 +6,9 @@ import { extractFeatures } from './handFeatures';
 import { calculateHandValue, calculateYakumanValue } from './handValue';
 import { isOpenHand } from './melds';
 import type { Decomposition, HandValue, ScoredDora, ScoredYaku } from './resultTypes';
+import { createTileTable, type TileTable } from './tileTable';
 import type { ScoringInput } from './types';
-import { findYaku, isYakuman } from './yaku/findYaku';
+import { findYaku } from './yaku/findYaku';
 
 /** The score of one decomposition. Only `decomposition` and `dora` apply if `yaku` is empty. */
 export interface Evaluation {
@@ -26,22 +27,22 @@ function evaluateDecomposition(
   { hand, context, rules }: ScoringInput,
 ): Evaluation {
   const features = extractFeatures(decomposition, isOpenHand(hand), context.winType);
-  const yaku = findYaku(features, context, rules);
-  if (yaku.some(isYakuman)) {
+  const { ordinaryYaku, yakuman } = findYaku(features, context, rules);
+  if (yakuman.length > 0) {
     return {
       decomposition,
-      yaku,
+      yaku: yakuman,
       dora: [],
-      han: sumHan(yaku),
-      yakumanCount: yaku.length,
+      han: sumHan(yakuman),
+      yakumanCount: yakuman.length,
       fuCount: { fu: 0, unroundedFu: 0, fuItems: [] },
-      value: calculateYakumanValue(yaku.length),
+      value: calculateYakumanValue(yakuman.length),
     };
   }
-  const han = sumHan(yaku) + sumHan(dora);
+  const han = sumHan(ordinaryYaku) + sumHan(dora);
   const fuCount = calculateFu(features, context);
   const value = calculateHandValue(han, fuCount.fu, rules);
-  return { decomposition, yaku, dora, han, yakumanCount: 0, fuCount, value };
+  return { decomposition, yaku: ordinaryYaku, dora, han, yakumanCount: 0, fuCount, value };
 }
 
 /** Positive when `first` is the better score. More basic points always mean a higher payment. */
@@ -56,12 +57,15 @@ function compareEvaluations(first: Evaluation, second: Evaluation): number {
 }
 
 /** Scores the best decomposition of validated `input`. Returns null without a winning shape. */
-export function evaluateHand(input: ScoringInput): Evaluation | null {
-  const decompositions = decomposeHand(input.hand);
+export function evaluateHand(
+  input: ScoringInput,
+  table: TileTable = createTileTable(input.hand, input.context),
+): Evaluation | null {
+  const decompositions = decomposeHand(input.hand, table);
   if (decompositions.length === 0) {
     return null;
   }
-  const dora = findDora(input.hand, input.context, input.rules);
+  const dora = findDora(input, table);
   return decompositions
     .map(decomposition => evaluateDecomposition(decomposition, dora, input))
     .reduce((best, evaluation) => (compareEvaluations(evaluation, best) > 0 ? evaluation : best));

@@ -32,7 +32,7 @@ function createTripletItem(set: HandSet, { concealedTriplets }: HandFeatures): F
 }
 
 function listStandardItems(features: HandFeatures, context: WinContext): FuItem[] {
-  const { isOpen, sequences, triplets, pairs, wait, winSet } = features;
+  const { isOpen, sequences, triplets, pair, wait, winSet } = features;
   const { winType } = context;
   // The winning tile has the highest tile index of the hand.
   const winTileIdx = [Math.max(...winSet.tileIdx)];
@@ -48,7 +48,7 @@ function listStandardItems(features: HandFeatures, context: WinContext): FuItem[
     items.push({ id: 'tsumo', fu: 2, tileIdx: winTileIdx });
   }
   triplets.forEach(set => items.push(createTripletItem(set, features)));
-  const { code, tileIdx } = pairs[0];
+  const { code, tileIdx } = pair;
   listYakuhaiReasons(code, context).forEach(reason => {
     items.push({ id: 'valuePair', fu: 2, tileIdx, code, reason });
   });

@@ -1,5 +1,5 @@
 import type { Decomposition, HandSet, WaitKind, WinShape } from './resultTypes';
-import { SUITS, TILE_INFO } from './tiles';
+import { TILE_INFO } from './tiles';
 import type { Suit, WinType } from './types';
 
 /** The facts about one decomposition that the yaku and fu rules read. Triplets include kans. */
@@ -9,70 +9,16 @@ export interface HandFeatures {
   isOpen: boolean;
   sets: HandSet[];
   winSet: HandSet;
-  pairs: HandSet[];
+  /** The last pair, in the case of seven pairs. */
+  pair: HandSet;
   sequences: HandSet[];
   triplets: HandSet[];
   concealedTriplets: HandSet[];
-  dragonTriplets: HandSet[];
-  windTriplets: HandSet[];
-  kans: HandSet[];
-  suits: Suit[];
-  honorSetCount: number;
-  /** The number of sets that contain a 1 or a 9. */
-  terminalSetCount: number;
+  /** The suit that all suited tiles share. */
+  suit: Suit | 'none' | 'mixed';
+  hasHonors: boolean;
   /** The number of sets that contain only 2 to 8. */
   simpleSetCount: number;
-}
-
-function addTileFeatures(features: HandFeatures, { kind, code }: HandSet): void {
-  const { suit, rank, category } = TILE_INFO[code];
-  if (suit === null) {
-    features.honorSetCount += 1;
-    return;
-  }
-  if (!features.suits.includes(suit)) {
-    features.suits.push(suit);
-  }
-  if (category === 'terminal' || (kind === 'sequence' && rank === 7)) {
-    features.terminalSetCount += 1;
-  } else {
-    features.simpleSetCount += 1;
-  }
-}
-
-function addTriplet(features: HandFeatures, set: HandSet, winType: WinType): void {
-  features.triplets.push(set);
-  if (set.kind === 'kan') {
-    features.kans.push(set);
-  }
-  const isCompletedByRon = set === features.winSet && winType === 'ron';
-  if (set.meldType === 'kan_closed' || (set.meldType === null && !isCompletedByRon)) {
-    features.concealedTriplets.push(set);
-  }
-  const { category } = TILE_INFO[set.code];
-  if (category === 'dragon') {
-    features.dragonTriplets.push(set);
-  } else if (category === 'wind') {
-    features.windTriplets.push(set);
-  }
-}
-
-function addSet(features: HandFeatures, set: HandSet, winType: WinType): void {
-  if (set.kind === 'orphans') {
-    // The only set with mixed tiles: it has honors and terminals of every suit.
-    features.suits = [...SUITS];
-    features.honorSetCount += 1;
-    features.terminalSetCount += 1;
-    return;
-  }
-  addTileFeatures(features, set);
-  if (set.kind === 'sequence') {
-    features.sequences.push(set);
-  } else if (set.kind === 'pair') {
-    features.pairs.push(set);
-  } else {
-    addTriplet(features, set, winType);
-  }
 }
 
 export function extractFeatures(
@@ -80,26 +26,52 @@ export function extractFeatures(
   isOpen: boolean,
   winType: WinType,
 ): HandFeatures {
-  const features: HandFeatures = {
+  const winSet = sets[winSetIndex];
+  const ronSet = winType === 'ron' ? winSet : null;
+  const sequences: HandSet[] = [];
+  const triplets: HandSet[] = [];
+  const concealedTriplets: HandSet[] = [];
+  let pair = winSet;
+  // The loop reads the lowest tile of a set, which stands for the others except in this shape.
+  let hasHonors = shape === 'thirteenOrphans';
+  let suit: HandFeatures['suit'] = shape === 'thirteenOrphans' ? 'mixed' : 'none';
+  let simpleSetCount = 0;
+  for (let index = 0; index < sets.length; index += 1) {
+    const set = sets[index];
+    const tile = TILE_INFO[set.code];
+    if (tile.suit === null) {
+      hasHonors = true;
+    } else if (suit !== tile.suit) {
+      suit = suit === 'none' ? tile.suit : 'mixed';
+    }
+    if (tile.category === 'simple' && !(tile.rank === 7 && set.kind === 'sequence')) {
+      simpleSetCount += 1;
+    }
+    if (set.kind === 'sequence') {
+      sequences.push(set);
+    } else if (set.kind === 'pair') {
+      pair = set;
+    } else {
+      triplets.push(set);
+      if (set.meldType === 'kan_closed' || (set.meldType === null && set !== ronSet)) {
+        concealedTriplets.push(set);
+      }
+    }
+  }
+  return {
     shape,
     wait,
     isOpen,
     sets,
-    winSet: sets[winSetIndex],
-    pairs: [],
-    sequences: [],
-    triplets: [],
-    concealedTriplets: [],
-    dragonTriplets: [],
-    windTriplets: [],
-    kans: [],
-    suits: [],
-    honorSetCount: 0,
-    terminalSetCount: 0,
-    simpleSetCount: 0,
+    winSet,
+    pair,
+    sequences,
+    triplets,
+    concealedTriplets,
+    suit,
+    hasHonors,
+    simpleSetCount,
   };
-  sets.forEach(set => addSet(features, set, winType));
-  return features;
 }
 
 export function listSetTileIndexes(sets: readonly HandSet[]): number[] {

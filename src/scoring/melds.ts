@@ -1,5 +1,6 @@
-import { compareTiles, TILE_INFO } from './tiles';
+import { TILE_INFO } from './tiles';
 import type { Hand, Meld } from './types';
+import { PATTERNS_BY_ORDINAL } from './winShapes';
 
 export function isKan({ type }: Pick<Meld, 'type'>): boolean {
   return type !== 'chi' && type !== 'pon';
@@ -23,9 +24,9 @@ export function isWellFormedMeld(meld: Meld): boolean {
   if (type !== 'chi') {
     return tiles.every(tile => tile.code === tiles[0].code);
   }
-  const [low, middle, high] = [...tiles].sort(compareTiles).map(tile => TILE_INFO[tile.code]);
-  const isConsecutive = middle.ordinal === low.ordinal + 1 && high.ordinal === low.ordinal + 2;
-  return isConsecutive && low.suit !== null && low.suit === high.suit;
+  const ordinals = tiles.map(tile => TILE_INFO[tile.code].ordinal);
+  const { sequence } = PATTERNS_BY_ORDINAL[Math.min(...ordinals)];
+  return sequence !== null && sequence.ordinals.every(ordinal => ordinals.includes(ordinal));
 }
 
 /** Returns the tile indexes of each meld, in the order of `melds`. */

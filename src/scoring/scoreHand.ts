@@ -6,7 +6,7 @@ import { calculatePayments } from './payments';
 import type { ScoreResult, WinResult } from './resultTypes';
 import type { Hand, RuleSettings, ScoringInput, WinContext } from './types';
 import { createShapeProblem } from './validation/handProblems';
-import { findInputProblems } from './validation/inputProblems';
+import { validateInput } from './validation/inputProblems';
 import { InvalidHandError } from './validation/InvalidHandError';
 
 const RIICHI_STICK_POINTS = 1000;
@@ -49,11 +49,11 @@ function createWinResult(
  */
 export function scoreHand(hand: Hand, context: WinContext, rules: RuleSettings): ScoreResult {
   const input = { hand, context, rules };
-  const problems = findInputProblems(input);
-  if (problems.length > 0) {
+  const { problems, table } = validateInput(input);
+  if (!table) {
     throw new InvalidHandError(problems);
   }
-  const evaluation = evaluateHand(input);
+  const evaluation = evaluateHand(input, table);
   if (!evaluation) {
     throw new InvalidHandError([createShapeProblem(hand)]);
   }

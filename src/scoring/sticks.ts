@@ -15,8 +15,13 @@ export function splitIntoSticks(amount: number): Sticks {
 }
 
 function countSticks(amount: number): number {
-  const sticks = splitIntoSticks(amount);
-  return STICK_VALUES.reduce((count, value) => count + sticks[value], 0);
+  let count = 0;
+  let remainder = amount;
+  for (let index = 0; remainder > 0; index += 1) {
+    count += Math.floor(remainder / STICK_VALUES[index]);
+    remainder %= STICK_VALUES[index];
+  }
+  return count;
 }
 
 export function findEasierPayment(exactAmount: number): EasierPayment | null {

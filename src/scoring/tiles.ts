@@ -30,20 +30,30 @@ export interface TileInfo {
   suit: Suit | null;
   /** Null for an honor. */
   rank: Rank | null;
+  /** Three-player play removes 2m to 8m. */
+  minPlayers: RuleSettings['players'];
 }
 
 function createTileInfo(code: TileCode, ordinal: number): TileInfo {
   if (isHonorCode(code)) {
     const category = WINDS.some(wind => wind === code) ? 'wind' : 'dragon';
-    return { ordinal, category, suit: null, rank: null };
+    return { ordinal, category, suit: null, rank: null, minPlayers: 3 };
   }
   const { rank, suit } = splitSuitedCode(code);
-  return { ordinal, category: rank === 1 || rank === 9 ? 'terminal' : 'simple', suit, rank };
+  const category = rank === 1 || rank === 9 ? 'terminal' : 'simple';
+  const minPlayers = suit === 'm' && category === 'simple' ? 4 : 3;
+  return { ordinal, category, suit, rank, minPlayers };
 }
 
 export const TILE_INFO = Object.fromEntries(
   TILE_CODES.map((code, ordinal) => [code, createTileInfo(code, ordinal)]),
 ) as Readonly<Record<TileCode, TileInfo>>;
+
+export function listOrdinals(predicate: (info: TileInfo) => boolean): number[] {
+  return Object.values(TILE_INFO)
+    .filter(predicate)
+    .map(info => info.ordinal);
+}
 
 export const COPIES_PER_TILE = 4;
 
@@ -52,11 +62,15 @@ export type TileCounts = number[];
 
 const ZERO_COUNTS: readonly number[] = TILE_CODES.map(() => 0);
 
+export function createZeroCounts(): TileCounts {
+  return ZERO_COUNTS.slice();
+}
+
 export function countTiles(tiles: readonly Tile[]): TileCounts {
-  const counts = ZERO_COUNTS.slice();
-  tiles.forEach(tile => {
-    counts[TILE_INFO[tile.code].ordinal] += 1;
-  });
+  const counts = createZeroCounts();
+  for (let index = 0; index < tiles.length; index += 1) {
+    counts[TILE_INFO[tiles[index].code].ordinal] += 1;
+  }
   return counts;
 }
 
@@ -66,9 +80,8 @@ export function compareTiles(first: Tile, second: Tile): number {
   return ordinalDifference || Number(second.red) - Number(first.red);
 }
 
-/** Three-player play removes 2m to 8m. */
 export function isCodeInPlay(code: TileCode, { players }: Pick<RuleSettings, 'players'>): boolean {
-  return players === 4 || TILE_INFO[code].suit !== 'm' || TILE_INFO[code].category !== 'simple';
+  return players >= TILE_INFO[code].minPlayers;
 }
 
 /** Returns every tile of `hand` in tile index order. */
@@ -77,18 +90,10 @@ export function listHandTiles({
   melds,
   winTile,
 }: Omit<PartialHand, 'northCount'>): Tile[] {
-  return concealed.concat(...melds.map(meld => meld.tiles), winTile ? [winTile] : []);
-}
-
-export function findTileIndexes(
-  tiles: readonly Tile[],
-  predicate: (tile: Tile) => boolean,
-): number[] {
-  const indexes: number[] = [];
-  tiles.forEach((tile, index) => {
-    if (predicate(tile)) {
-      indexes.push(index);
-    }
-  });
-  return indexes;
+  const tiles = concealed.slice();
+  melds.forEach(meld => tiles.push(...meld.tiles));
+  if (winTile) {
+    tiles.push(winTile);
+  }
+  return tiles;
 }

@@ -1,5 +1,5 @@
 import type { SetKind, WinShape } from './resultTypes';
-import { countTiles, TILE_CODES, TILE_INFO, type TileCounts } from './tiles';
+import { countTiles, listOrdinals, TILE_INFO, type TileCounts } from './tiles';
 import type { Hand } from './types';
 
 /** A complete hand has this many tiles, counting a kan as three. */
@@ -8,7 +8,7 @@ export const HAND_SIZE = 14;
 /** A set whose tiles have no indexes yet. */
 export interface SetPattern {
   kind: Exclude<SetKind, 'kan'>;
-  ordinals: number[];
+  ordinals: readonly number[];
 }
 
 export interface Partition {
@@ -16,15 +16,28 @@ export interface Partition {
   patterns: SetPattern[];
 }
 
-export const ORPHAN_ORDINALS: readonly number[] = Object.values(TILE_INFO)
-  .filter(info => info.category !== 'simple')
-  .map(info => info.ordinal);
+export const ORPHAN_ORDINALS: readonly number[] = listOrdinals(
+  ({ category }) => category !== 'simple',
+);
 
-/** The number of sequences that can start at `ordinal`, given the two tiles above it. */
-export function countSequenceCapacity(counts: TileCounts, ordinal: number): number {
-  const { rank } = TILE_INFO[TILE_CODES[ordinal]];
-  return rank === null || rank > 7 ? 0 : Math.min(counts[ordinal + 1], counts[ordinal + 2]);
+interface TilePatterns {
+  pair: SetPattern;
+  triplet: SetPattern;
+  /** Null for an 8, a 9 or an honor. */
+  sequence: SetPattern | null;
 }
+
+/** The sets of which each tile is the lowest, indexed by ordinal. */
+export const PATTERNS_BY_ORDINAL: readonly TilePatterns[] = Object.values(TILE_INFO).map(
+  ({ ordinal, rank }) => ({
+    pair: { kind: 'pair', ordinals: [ordinal, ordinal] },
+    triplet: { kind: 'triplet', ordinals: [ordinal, ordinal, ordinal] },
+    sequence:
+      rank !== null && rank <= 7
+        ? { kind: 'sequence', ordinals: [ordinal, ordinal + 1, ordinal + 2] }
+        : null,
+  }),
+);
 
 /**
  * The copies of the lowest remaining tile form at most one triplet or the pair, and all the other
@@ -32,10 +45,11 @@ export function countSequenceCapacity(counts: TileCounts, ordinal: number): numb
  */
 function findStandardPartitions(counts: TileCounts): Partition[] {
   const partitions: Partition[] = [];
+  const sets: SetPattern[] = [];
 
-  function searchFrom(start: number, sets: SetPattern[], pair: SetPattern | null): void {
+  function searchFrom(start: number, pair: SetPattern | null): void {
     let ordinal = start;
-    while (ordinal < counts.length && counts[ordinal] === 0) {
+    while (counts[ordinal] === 0) {
       ordinal += 1;
     }
     if (ordinal === counts.length) {
@@ -46,37 +60,34 @@ function findStandardPartitions(counts: TileCounts): Partition[] {
     }
     const count = counts[ordinal];
     if (count >= 3) {
-      const triplet: SetPattern = { kind: 'triplet', ordinals: [ordinal, ordinal, ordinal] };
-      takeSequences(ordinal, count - 3, [...sets, triplet], pair);
+      sets.push(PATTERNS_BY_ORDINAL[ordinal].triplet);
+      takeSequences(ordinal, count - 3, pair);
+      sets.pop();
     }
     if (count >= 2 && !pair) {
-      takeSequences(ordinal, count - 2, sets, { kind: 'pair', ordinals: [ordinal, ordinal] });
+      takeSequences(ordinal, count - 2, PATTERNS_BY_ORDINAL[ordinal].pair);
     }
-    takeSequences(ordinal, count, sets, pair);
+    takeSequences(ordinal, count, pair);
   }
 
-  function takeSequences(
-    ordinal: number,
-    sequenceCount: number,
-    sets: SetPattern[],
-    pair: SetPattern | null,
-  ): void {
+  function takeSequences(ordinal: number, sequenceCount: number, pair: SetPattern | null): void {
     if (sequenceCount === 0) {
-      searchFrom(ordinal + 1, sets, pair);
-    } else if (sequenceCount <= countSequenceCapacity(counts, ordinal)) {
-      const sequence: SetPattern = {
-        kind: 'sequence',
-        ordinals: [ordinal, ordinal + 1, ordinal + 2],
-      };
+      searchFrom(ordinal + 1, pair);
+      return;
+    }
+    const { sequence } = PATTERNS_BY_ORDINAL[ordinal];
+    if (sequence && counts[ordinal + 1] > 0 && counts[ordinal + 2] > 0) {
       counts[ordinal + 1] -= 1;
       counts[ordinal + 2] -= 1;
-      takeSequences(ordinal, sequenceCount - 1, [...sets, sequence], pair);
+      sets.push(sequence);
+      takeSequences(ordinal, sequenceCount - 1, pair);
+      sets.pop();
       counts[ordinal + 1] += 1;
       counts[ordinal + 2] += 1;
     }
   }
 
-  searchFrom(0, [], null);
+  searchFrom(0, null);
   return partitions;
 }
 
@@ -87,7 +98,7 @@ function findSevenPairs(counts: TileCounts): Partition | null {
   const patterns: SetPattern[] = [];
   counts.forEach((count, ordinal) => {
     if (count === 2) {
-      patterns.push({ kind: 'pair', ordinals: [ordinal, ordinal] });
+      patterns.push(PATTERNS_BY_ORDINAL[ordinal].pair);
     }
   });
   return patterns.length === 7 ? { shape: 'sevenPairs', patterns } : null;
@@ -102,7 +113,7 @@ function findThirteenOrphans(counts: TileCounts): Partition | null {
     shape: 'thirteenOrphans',
     patterns: [
       { kind: 'orphans', ordinals: ORPHAN_ORDINALS.filter(ordinal => ordinal !== pairOrdinal) },
-      { kind: 'pair', ordinals: [pairOrdinal, pairOrdinal] },
+      PATTERNS_BY_ORDINAL[pairOrdinal].pair,
     ],
   };
 }

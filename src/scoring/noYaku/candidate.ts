@@ -2,7 +2,7 @@ import { evaluateHand } from '../evaluateHand';
 import { calculatePayments } from '../payments';
 import type { InputChange, NearYaku, NearYakuCause } from '../resultTypes';
 import type { ScoringInput } from '../types';
-import { findInputProblems } from '../validation/inputProblems';
+import { validateInput } from '../validation/inputProblems';
 import type { YakuId } from '../yaku/yakuIds';
 import { applyInputChange } from './inputChange';
 
@@ -20,7 +20,8 @@ export function verifyCandidate(
   { yakuIds, change, explanation, tileIdx }: Candidate,
 ): NearYaku[] {
   const changedInput = applyInputChange(input, change);
-  const evaluation = findInputProblems(changedInput).length === 0 && evaluateHand(changedInput);
+  const { table } = validateInput(changedInput);
+  const evaluation = table && evaluateHand(changedInput, table);
   if (!evaluation) {
     return [];
   }

@@ -1,4 +1,5 @@
 import { isWellFormedMeld, listMeldTileIndexes } from '../melds';
+import { createTileTable, type TileTable } from '../tileTable';
 import type { Hand, Indicators, PartialHand, RuleSettings } from '../types';
 import { HAND_SIZE, hasWinningShape } from '../winShapes';
 import { findLeftoverTiles } from './leftoverTiles';
@@ -72,16 +73,16 @@ export function findCompositionProblems(
   hand: PartialHand,
   indicators: Indicators,
   rules: RuleSettings,
+  table: TileTable,
 ): HandProblem[] {
-  const problems = findTileProblems(hand, indicators, rules);
+  const problems = findTileProblems(hand, indicators, rules, table);
   if (hand.northCount > 0 && !canExtractNorth(rules)) {
     problems.push(createProblem({ id: 'northExtractionDisabled', count: hand.northCount }));
   }
-  return problems.concat(
-    findMeldProblems(hand, rules),
-    findIndicatorProblems(indicators),
-    findSizeProblems(hand),
-  );
+  problems.push(...findMeldProblems(hand, rules));
+  problems.push(...findIndicatorProblems(indicators));
+  problems.push(...findSizeProblems(hand));
+  return problems;
 }
 
 export function createShapeProblem(hand: Hand): HandProblem {
@@ -97,7 +98,12 @@ export function findHandProblems(
   indicators: Indicators,
   rules: RuleSettings,
 ): HandProblem[] {
-  const problems = findCompositionProblems(hand, indicators, rules);
+  const problems = findCompositionProblems(
+    hand,
+    indicators,
+    rules,
+    createTileTable(hand, indicators),
+  );
   if (problems.length > 0 || !hand.winTile) {
     return problems;
   }

@@ -1,18 +1,32 @@
+import { createTileTable, type TileTable } from '../tileTable';
 import type { ScoringInput } from '../types';
 import { findContextProblems } from './contextProblems';
 import { findCompositionProblems } from './handProblems';
 import type { InputProblem } from './problemTypes';
-import { findValueProblems } from './valueProblems';
+import { findMalformedTiles, findValueProblems } from './valueProblems';
 
-/** Returns every problem except `noWinningShape`, which scoring detects when it decomposes. */
-export function findInputProblems(input: ScoringInput): InputProblem[] {
+interface Validation {
+  /** Every problem except `noWinningShape`, which scoring detects when it decomposes. */
+  problems: InputProblem[];
+  /** Null unless `problems` is empty. */
+  table: TileTable | null;
+}
+
+export function validateInput(input: ScoringInput): Validation {
   const valueProblems = findValueProblems(input);
   if (valueProblems.length > 0) {
-    return valueProblems;
+    return { problems: valueProblems, table: null };
   }
   const { hand, context, rules } = input;
-  return [
-    ...findCompositionProblems(hand, context, rules),
-    ...findContextProblems(hand, context, rules),
-  ];
+  const table = createTileTable(hand, context);
+  const problems: InputProblem[] = findMalformedTiles(table);
+  if (problems.length === 0) {
+    problems.push(...findCompositionProblems(hand, context, rules, table));
+    problems.push(...findContextProblems(hand, context, rules));
+  }
+  return { problems, table: problems.length === 0 ? table : null };
+}
+
+export function findInputProblems(input: ScoringInput): InputProblem[] {
+  return validateInput(input).problems;
 }

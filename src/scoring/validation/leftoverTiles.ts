@@ -1,6 +1,6 @@
 import { countTiles, listHandTiles, TILE_INFO, type TileCounts } from '../tiles';
 import type { Hand } from '../types';
-import { countSequenceCapacity, ORPHAN_ORDINALS } from '../winShapes';
+import { ORPHAN_ORDINALS, PATTERNS_BY_ORDINAL } from '../winShapes';
 
 function selectShortest(lists: number[][]): number[] {
   return lists.reduce((shortest, list) => (list.length < shortest.length ? list : shortest));
@@ -12,16 +12,14 @@ function searchLeftovers(counts: TileCounts, hasPair: boolean, maxCount: number)
   if (ordinal === -1) {
     return [];
   }
-  const removals = [
-    counts[ordinal] >= 3 && [ordinal, ordinal, ordinal],
-    countSequenceCapacity(counts, ordinal) > 0 && [ordinal, ordinal + 1, ordinal + 2],
-    counts[ordinal] >= 2 && !hasPair && [ordinal, ordinal],
-  ].filter(removal => removal !== false);
-  for (const removal of removals) {
-    const isPair = removal.length === 2;
-    const leftovers = searchLeftovers(removeTiles(counts, removal), hasPair || isPair, maxCount);
-    if (leftovers) {
-      return leftovers;
+  const { triplet, sequence, pair } = PATTERNS_BY_ORDINAL[ordinal];
+  for (const pattern of hasPair ? [triplet, sequence] : [triplet, sequence, pair]) {
+    const remainingCounts = pattern && removeTiles(counts, pattern.ordinals);
+    if (remainingCounts?.every(count => count >= 0)) {
+      const leftovers = searchLeftovers(remainingCounts, hasPair || pattern === pair, maxCount);
+      if (leftovers) {
+        return leftovers;
+      }
     }
   }
   if (maxCount === 0) {
@@ -39,7 +37,7 @@ function removeTiles(counts: TileCounts, ordinals: readonly number[]): TileCount
   return remainingCounts;
 }
 
-function listOrdinals(counts: TileCounts): number[] {
+function expandCounts(counts: TileCounts): number[] {
   return counts.flatMap((count, ordinal) => new Array<number>(count).fill(ordinal));
 }
 
@@ -48,13 +46,13 @@ function findStandardLeftovers(counts: TileCounts, maxCount: number = 0): number
 }
 
 function findSevenPairsLeftovers(counts: TileCounts): number[] {
-  return listOrdinals(counts.map(count => (count >= 2 ? count - 2 : count)));
+  return expandCounts(counts.map(count => (count >= 2 ? count - 2 : count)));
 }
 
 function findOrphansLeftovers(counts: TileCounts): number[] {
   const orphans = ORPHAN_ORDINALS.filter(ordinal => counts[ordinal] > 0);
   const pairedOrphans = orphans.filter(ordinal => counts[ordinal] > 1).slice(0, 1);
-  return listOrdinals(removeTiles(counts, [...orphans, ...pairedOrphans]));
+  return expandCounts(removeTiles(counts, [...orphans, ...pairedOrphans]));
 }
 
 /** Returns the indexes of the fewest tiles that fit none of the sets of one winning shape. */

@@ -1,45 +1,41 @@
-import {
-  COPIES_PER_TILE,
-  countTiles,
-  findTileIndexes,
-  isCodeInPlay,
-  listHandTiles,
-  TILE_CODES,
-  TILE_INFO,
-} from '../tiles';
+import { COPIES_PER_TILE, listOrdinals, listHandTiles, TILE_CODES } from '../tiles';
+import { createTileTable, type TileTable } from '../tileTable';
 import type { Indicators, PartialHand, RuleSettings, Tile, TileCode } from '../types';
 import type { HandProblem, TileProblemId } from './problemTypes';
 
-/** Returns the tiles of the hand and the indicators. Extracted Norths are not included. */
-export function listVisibleTiles(
-  hand: PartialHand,
-  { doraIndicators, uraIndicators }: Indicators,
-): Tile[] {
-  const tiles = listHandTiles(hand);
-  tiles.push(...doraIndicators, ...uraIndicators);
-  return tiles;
+const FIVE_ORDINALS = listOrdinals(({ rank }) => rank === 5);
+const FOUR_PLAYER_ORDINALS = listOrdinals(({ minPlayers }) => minPlayers === 4);
+
+/** Returns the tiles of the hand, the indicators and the extracted Norths. */
+export function listVisibleTiles(hand: PartialHand, indicators: Indicators): Tile[] {
+  return createTileTable(hand, indicators).tiles;
 }
 
-function checkSupply(
+function findTileIndexes(tiles: readonly Tile[], predicate: (tile: Tile) => boolean): number[] {
+  const indexes: number[] = [];
+  tiles.forEach((tile, index) => {
+    if (predicate(tile)) {
+      indexes.push(index);
+    }
+  });
+  return indexes;
+}
+
+function createProblem(
+  id: TileProblemId,
   code: TileCode,
-  count: number,
-  redCount: number,
-  rules: RuleSettings,
-): TileProblemId | null {
-  if (!isCodeInPlay(code, rules)) {
-    return 'tileNotInPlay';
-  }
-  if (count > COPIES_PER_TILE) {
-    return 'tooManyCopies';
-  }
-  if (!rules.redDora) {
-    return redCount > 0 ? 'redFiveDisabled' : null;
-  }
-  if (redCount > 1) {
-    return 'tooManyRedFives';
-  }
-  const plainCount = count - redCount;
-  return plainCount === COPIES_PER_TILE && TILE_INFO[code].rank === 5 ? 'tooManyPlainFives' : null;
+  hand: PartialHand,
+  { doraIndicators, uraIndicators }: Indicators,
+): HandProblem {
+  const concernsRedOnly = id === 'redFiveDisabled' || id === 'tooManyRedFives';
+  const isAffected = (tile: Tile): boolean => tile.code === code && (tile.red || !concernsRedOnly);
+  return {
+    id,
+    code,
+    tileIdx: findTileIndexes(listHandTiles(hand), isAffected),
+    doraIndicatorIdx: findTileIndexes(doraIndicators, isAffected),
+    uraIndicatorIdx: findTileIndexes(uraIndicators, isAffected),
+  };
 }
 
 /** Returns at most one problem for each tile kind that the tile set of `rules` cannot supply. */
@@ -47,30 +43,44 @@ export function findTileProblems(
   hand: PartialHand,
   indicators: Indicators,
   rules: RuleSettings,
+  table: TileTable = createTileTable(hand, indicators),
 ): HandProblem[] {
-  const visibleTiles = listVisibleTiles(hand, indicators);
-  const redCounts = countTiles(visibleTiles.filter(tile => tile.red));
-  const counts = countTiles(visibleTiles);
-  counts[TILE_INFO.N.ordinal] += hand.northCount;
+  const { ordinals, counts, redIndexes } = table;
+  const redOrdinals = redIndexes.map(index => ordinals[index]);
+  const reportedOrdinals: number[] = [];
+  const problems: HandProblem[] = [];
 
-  function createProblem(id: TileProblemId, code: TileCode): HandProblem {
-    const concernsRedOnly = id === 'redFiveDisabled' || id === 'tooManyRedFives';
-    const isAffected = (tile: Tile): boolean =>
-      tile.code === code && (tile.red || !concernsRedOnly);
-    return {
-      id,
-      code,
-      tileIdx: findTileIndexes(listHandTiles(hand), isAffected),
-      doraIndicatorIdx: findTileIndexes(indicators.doraIndicators, isAffected),
-      uraIndicatorIdx: findTileIndexes(indicators.uraIndicators, isAffected),
-    };
+  function reportProblem(id: TileProblemId, ordinal: number): void {
+    if (!reportedOrdinals.includes(ordinal)) {
+      reportedOrdinals.push(ordinal);
+      problems.push(createProblem(id, TILE_CODES[ordinal], hand, indicators));
+    }
   }
 
-  const problems: HandProblem[] = [];
-  counts.forEach((count, ordinal) => {
-    const id = count > 0 && checkSupply(TILE_CODES[ordinal], count, redCounts[ordinal], rules);
-    if (id) {
-      problems.push(createProblem(id, TILE_CODES[ordinal]));
+  if (rules.players === 3) {
+    FOUR_PLAYER_ORDINALS.forEach(ordinal => {
+      if (counts[ordinal] > 0) {
+        reportProblem('tileNotInPlay', ordinal);
+      }
+    });
+  }
+  if (Math.max(...counts) > COPIES_PER_TILE) {
+    ordinals.forEach(ordinal => {
+      if (counts[ordinal] > COPIES_PER_TILE) {
+        reportProblem('tooManyCopies', ordinal);
+      }
+    });
+  }
+  redOrdinals.forEach((ordinal, index) => {
+    if (!rules.redDora) {
+      reportProblem('redFiveDisabled', ordinal);
+    } else if (redOrdinals.includes(ordinal, index + 1)) {
+      reportProblem('tooManyRedFives', ordinal);
+    }
+  });
+  FIVE_ORDINALS.forEach(ordinal => {
+    if (counts[ordinal] === COPIES_PER_TILE && rules.redDora && !redOrdinals.includes(ordinal)) {
+      reportProblem('tooManyPlainFives', ordinal);
     }
   });
   return problems;

@@ -1,98 +1,111 @@
-import { TILE_CODES, TILE_INFO, WINDS } from '../tiles';
-import type { Meld, MeldType, ScoringInput, Tile } from '../types';
+import { TILE_INFO, WINDS } from '../tiles';
+import { NO_TILE, type TileTable } from '../tileTable';
+import type { Hand, MeldType, RuleSettings, ScoringInput, WinContext, WinType } from '../types';
 import type { ValueProblem } from './problemTypes';
 
-interface ValueType {
-  expected: string;
-  isValid(value: unknown): boolean;
-}
+// The declared types are not trusted here: input can come from storage or a type assertion.
 
-type Schema<Fields> = Record<keyof Fields, ValueType>;
-
-const KNOWN_CODES = new Set<unknown>(TILE_CODES);
 const MELD_TYPES: readonly MeldType[] = ['chi', 'pon', 'kan_open', 'kan_closed', 'kan_added'];
+const WIN_TYPES: readonly WinType[] = ['tsumo', 'ron'];
+const ROUND_WINDS: readonly WinContext['roundWind'][] = ['E', 'S'];
+const RIICHI_VALUES: readonly WinContext['riichi'][] = ['none', 'riichi', 'double'];
+const PLAYER_COUNTS: readonly RuleSettings['players'][] = [3, 4];
+const SANMA_TSUMO_VALUES: readonly RuleSettings['sanmaTsumo'][] = ['loss', 'split'];
 
-function isTile(value: unknown): boolean {
-  const tile = value as Tile | null | undefined;
-  if (!tile || !KNOWN_CODES.has(tile.code)) {
-    return false;
+class ValueChecker {
+  readonly problems: ValueProblem[] = [];
+
+  addProblem(parameter: string, value: unknown, expected: string): void {
+    this.problems.push({ id: 'invalidValue', parameter, value, expected });
   }
-  return tile.red === false || (tile.red === true && TILE_INFO[tile.code].rank === 5);
+
+  checkBoolean(parameter: string, value: boolean): void {
+    if (typeof value !== 'boolean') {
+      this.addProblem(parameter, value, 'a boolean');
+    }
+  }
+
+  checkCount(parameter: string, value: number): void {
+    if (!Number.isSafeInteger(value) || value < 0) {
+      this.addProblem(parameter, value, 'a non-negative integer');
+    }
+  }
+
+  checkEnum<Value>(parameter: string, value: Value, allowedValues: readonly Value[]): void {
+    if (!allowedValues.includes(value)) {
+      this.addProblem(parameter, value, `one of ${JSON.stringify(allowedValues)}`);
+    }
+  }
+
+  checkArray(parameter: string, value: unknown[]): void {
+    if (!Array.isArray(value)) {
+      this.addProblem(parameter, value, 'an array');
+    }
+  }
 }
 
-function isTileList(value: unknown): boolean {
-  return Array.isArray(value) && value.every(isTile);
+function checkHand(checker: ValueChecker, { concealed, melds, winTile, northCount }: Hand): void {
+  checker.checkArray('concealed', concealed);
+  if (Array.isArray(melds)) {
+    melds.forEach(meld => {
+      checker.checkEnum('meld.type', meld?.type, MELD_TYPES);
+      checker.checkArray('meld.tiles', meld?.tiles);
+    });
+  } else {
+    checker.addProblem('melds', melds, 'an array');
+  }
+  if (!winTile) {
+    checker.addProblem('winTile', winTile, 'a tile');
+  }
+  checker.checkCount('northCount', northCount);
 }
 
-function isMeld(meld: Meld | null): boolean {
-  return !!meld && MELD_TYPES.includes(meld.type) && isTileList(meld.tiles);
+function checkContext(checker: ValueChecker, context: WinContext): void {
+  checker.checkEnum('winType', context.winType, WIN_TYPES);
+  checker.checkBoolean('isDealer', context.isDealer);
+  checker.checkEnum('roundWind', context.roundWind, ROUND_WINDS);
+  checker.checkEnum('seatWind', context.seatWind, WINDS);
+  checker.checkEnum('riichi', context.riichi, RIICHI_VALUES);
+  checker.checkBoolean('ippatsu', context.ippatsu);
+  checker.checkBoolean('haitei', context.haitei);
+  checker.checkBoolean('rinshan', context.rinshan);
+  checker.checkBoolean('chankan', context.chankan);
+  checker.checkBoolean('firstDraw', context.firstDraw);
+  checker.checkCount('honba', context.honba);
+  checker.checkCount('riichiSticks', context.riichiSticks);
+  checker.checkArray('doraIndicators', context.doraIndicators);
+  checker.checkArray('uraIndicators', context.uraIndicators);
 }
 
-function defineEnum(values: readonly unknown[]): ValueType {
-  return { expected: `one of ${JSON.stringify(values)}`, isValid: value => values.includes(value) };
+function checkRules(checker: ValueChecker, rules: RuleSettings): void {
+  checker.checkEnum('players', rules.players, PLAYER_COUNTS);
+  checker.checkBoolean('redDora', rules.redDora);
+  checker.checkBoolean('openTanyao', rules.openTanyao);
+  checker.checkBoolean('kiriageMangan', rules.kiriageMangan);
+  checker.checkEnum('sanmaTsumo', rules.sanmaTsumo, SANMA_TSUMO_VALUES);
+  checker.checkBoolean('northDora', rules.northDora);
 }
 
-const BOOLEAN: ValueType = { expected: 'a boolean', isValid: value => typeof value === 'boolean' };
-const COUNT: ValueType = {
-  expected: 'a non-negative integer',
-  isValid: value => Number.isSafeInteger(value) && (value as number) >= 0,
-};
-const TILE_LIST: ValueType = {
-  expected: 'an array of tiles with known codes, red only on a five',
-  isValid: isTileList,
-};
+/** Checks every value except the tiles themselves. */
+export function findValueProblems({ hand, context, rules }: ScoringInput): ValueProblem[] {
+  const checker = new ValueChecker();
+  checkHand(checker, hand);
+  checkContext(checker, context);
+  checkRules(checker, rules);
+  return checker.problems;
+}
 
-const SCHEMAS: { [Argument in keyof ScoringInput]: Schema<ScoringInput[Argument]> } = {
-  hand: {
-    concealed: TILE_LIST,
-    melds: {
-      expected: 'an array of melds with known types and valid tiles',
-      isValid: value => Array.isArray(value) && value.every(isMeld),
-    },
-    winTile: { expected: 'a tile with a known code, red only on a five', isValid: isTile },
-    northCount: COUNT,
-  },
-  context: {
-    winType: defineEnum(['tsumo', 'ron']),
-    isDealer: BOOLEAN,
-    roundWind: defineEnum(['E', 'S']),
-    seatWind: defineEnum(WINDS),
-    riichi: defineEnum(['none', 'riichi', 'double']),
-    ippatsu: BOOLEAN,
-    haitei: BOOLEAN,
-    rinshan: BOOLEAN,
-    chankan: BOOLEAN,
-    firstDraw: BOOLEAN,
-    honba: COUNT,
-    riichiSticks: COUNT,
-    doraIndicators: TILE_LIST,
-    uraIndicators: TILE_LIST,
-  },
-  rules: {
-    players: defineEnum([3, 4]),
-    redDora: BOOLEAN,
-    openTanyao: BOOLEAN,
-    kiriageMangan: BOOLEAN,
-    sanmaTsumo: defineEnum(['loss', 'split']),
-    northDora: BOOLEAN,
-  },
-};
-
-const FIELDS = Object.entries(SCHEMAS).flatMap(([argument, schema]) =>
-  Object.entries(schema).map(([field, type]) => ({
-    argument: argument as keyof ScoringInput,
-    field,
-    type,
-  })),
-);
-
-export function findValueProblems(input: ScoringInput): ValueProblem[] {
+export function findMalformedTiles({ tiles, ordinals, redIndexes }: TileTable): ValueProblem[] {
+  if (ordinals.includes(NO_TILE)) {
+    const value = tiles[ordinals.indexOf(NO_TILE)];
+    return [{ id: 'invalidValue', parameter: 'tile', value, expected: 'a known code' }];
+  }
   const problems: ValueProblem[] = [];
-  FIELDS.forEach(({ argument, field, type }) => {
-    const value: unknown = input[argument]?.[field as never];
-    if (!type.isValid(value)) {
-      const parameter = `${argument}.${field}`;
-      problems.push({ id: 'invalidValue', parameter, value, expected: type.expected });
+  redIndexes.forEach(index => {
+    const value = tiles[index];
+    if (value.red !== true || TILE_INFO[value.code].rank !== 5) {
+      const expected = 'red to be false, or true on a five';
+      problems.push({ id: 'invalidValue', parameter: 'tile', value, expected });
     }
   });
   return problems;

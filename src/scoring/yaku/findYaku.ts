@@ -1,30 +1,42 @@
 import { listSetTileIndexes, type HandFeatures } from '../handFeatures';
 import type { ScoredYaku } from '../resultTypes';
 import type { RuleSettings, WinContext } from '../types';
-import { YAKUMAN_HAN } from './yakuDefinition';
-import { YAKU_DEFINITIONS } from './yakuList';
+import { awardHonorYaku } from './honorYaku';
+import { awardSequenceYaku } from './sequenceYaku';
+import { awardShapeYaku } from './shapeYaku';
+import { awardSituationYaku } from './situationYaku';
+import { awardSuitYaku } from './suitYaku';
+import { awardTerminalYaku } from './terminalYaku';
+import { awardTripletYaku } from './tripletYaku';
+import { YAKUMAN_HAN, type AwardYaku } from './yakuDefinition';
+import { YAKU_HAN } from './yakuList';
 
-export function isYakuman({ han }: ScoredYaku): boolean {
-  return han === YAKUMAN_HAN;
+interface FoundYaku {
+  ordinaryYaku: ScoredYaku[];
+  yakuman: ScoredYaku[];
 }
 
-/** Returns the yakuman of one decomposition if it has any, otherwise its ordinary yaku. */
 export function findYaku(
   features: HandFeatures,
   context: WinContext,
   rules: RuleSettings,
-): ScoredYaku[] {
-  const yaku: ScoredYaku[] = [];
-  YAKU_DEFINITIONS.forEach(definition => {
-    const han = features.isOpen ? definition.openHan : definition.closedHan;
-    if (han === null) {
-      return;
+): FoundYaku {
+  const ordinaryYaku: ScoredYaku[] = [];
+  const yakuman: ScoredYaku[] = [];
+  const awardYaku: AwardYaku = (id, sets, reason) => {
+    const han = features.isOpen ? YAKU_HAN[id].openHan : YAKU_HAN[id].closedHan;
+    if (han !== null) {
+      const list = han === YAKUMAN_HAN ? yakuman : ordinaryYaku;
+      list.push({ id, han, tileIdx: listSetTileIndexes(sets), reason: reason ?? null });
     }
-    const sets = definition.findSets(features, context, rules);
-    if (sets) {
-      const tileIdx = listSetTileIndexes(sets);
-      yaku.push({ id: definition.id, han, tileIdx, reason: definition.reason ?? null });
-    }
-  });
-  return yaku.some(isYakuman) ? yaku.filter(isYakuman) : yaku;
+  };
+  // In the order in which a result lists its yaku.
+  awardSituationYaku(awardYaku, context);
+  awardHonorYaku(awardYaku, features, context);
+  awardSequenceYaku(awardYaku, features, context);
+  awardTerminalYaku(awardYaku, features, rules);
+  awardShapeYaku(awardYaku, features);
+  awardTripletYaku(awardYaku, features);
+  awardSuitYaku(awardYaku, features);
+  return { ordinaryYaku, yakuman };
 }

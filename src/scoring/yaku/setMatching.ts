@@ -1,40 +1,40 @@
 import type { HandSet } from '../resultTypes';
-import { RANKS, TILE_CODES, TILE_INFO, type TileInfo } from '../tiles';
+import { RANKS, SUITS } from '../tiles';
+import type { TileCode } from '../types';
 
-/** Finds three sets whose ordinals are `step` apart, the lowest of which satisfies `isFirst`. */
-function findProgression(
-  sets: HandSet[],
-  step: number,
-  isFirst: (info: TileInfo) => boolean,
-): HandSet[] | null {
+/** Maps the code of the first of three sets to the codes of the other two. */
+type Trios = ReadonlyMap<TileCode, readonly [TileCode, TileCode]>;
+
+const SAME_RANK_TRIOS: Trios = new Map(RANKS.map(rank => [`${rank}m`, [`${rank}p`, `${rank}s`]]));
+const STRAIGHT_TRIOS: Trios = new Map(SUITS.map(suit => [`1${suit}`, [`4${suit}`, `7${suit}`]]));
+
+function findTrio(sets: HandSet[], trios: Trios): HandSet[] | null {
   if (sets.length < 3) {
     return null;
   }
-  for (const first of sets) {
-    const info = TILE_INFO[first.code];
-    if (isFirst(info)) {
-      const second = findSetAt(sets, info.ordinal + step);
-      const third = second && findSetAt(sets, info.ordinal + 2 * step);
-      if (second && third) {
-        return [first, second, third];
-      }
+  for (let index = 0; index < sets.length; index += 1) {
+    const otherCodes = trios.get(sets[index].code);
+    const second = otherCodes && findSet(sets, otherCodes[0]);
+    const third = second && findSet(sets, otherCodes[1]);
+    if (third) {
+      return [sets[index], second, third];
     }
   }
   return null;
 }
 
-function findSetAt(sets: HandSet[], ordinal: number): HandSet | undefined {
-  return sets.find(set => set.code === TILE_CODES[ordinal]);
+function findSet(sets: HandSet[], code: TileCode): HandSet | undefined {
+  return sets.find(set => set.code === code);
 }
 
 /** Finds three sets of the same rank, one in each suit. */
 export function findInEverySuit(sets: HandSet[]): HandSet[] | null {
-  return findProgression(sets, RANKS.length, ({ suit }) => suit === 'm');
+  return findTrio(sets, SAME_RANK_TRIOS);
 }
 
 /** Finds 123, 456 and 789 of one suit. */
 export function findStraight(sequences: HandSet[]): HandSet[] | null {
-  return findProgression(sequences, 3, ({ rank }) => rank === 1);
+  return findTrio(sequences, STRAIGHT_TRIOS);
 }
 
 /** Returns the sequences that pair up with an identical one. `sequences` must be in tile order. */

@@ -1,21 +1,11 @@
-import { YAKUMAN_HAN, type YakuDefinition } from './yakuDefinition';
+import type { HandFeatures } from '../handFeatures';
+import type { AwardYaku } from './yakuDefinition';
 
-const chiitoitsu: YakuDefinition = {
-  id: 'chiitoitsu',
-  closedHan: 2,
-  openHan: null,
-  findSets({ shape, sets }) {
-    return shape === 'sevenPairs' ? sets : null;
-  },
-};
-
-const kokushi: YakuDefinition = {
-  id: 'kokushi',
-  closedHan: YAKUMAN_HAN,
-  openHan: null,
-  findSets({ shape, sets }) {
-    return shape === 'thirteenOrphans' ? sets : null;
-  },
-};
-
-export const SHAPE_YAKU: readonly YakuDefinition[] = [chiitoitsu, kokushi];
+export function awardShapeYaku(awardYaku: AwardYaku, { shape, sets }: HandFeatures): void {
+  if (shape === 'sevenPairs') {
+    awardYaku('chiitoitsu', sets);
+  }
+  if (shape === 'thirteenOrphans') {
+    awardYaku('kokushi', sets);
+  }
+}

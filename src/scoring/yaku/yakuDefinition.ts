@@ -1,6 +1,4 @@
-import type { HandFeatures } from '../handFeatures';
 import type { HandSet, YakuhaiReason } from '../resultTypes';
-import type { RuleSettings, WinContext } from '../types';
 import type { YakuId } from './yakuIds';
 
 export const YAKUMAN_HAN = 13;
@@ -11,9 +9,8 @@ export interface YakuHan {
   openHan: number | null;
 }
 
-export interface YakuDefinition extends YakuHan {
-  id: YakuId;
-  reason?: YakuhaiReason;
-  /** Returns the sets that form the yaku (none if it is situational), or null if it is absent. */
-  findSets(features: HandFeatures, context: WinContext, rules: RuleSettings): HandSet[] | null;
-}
+/**
+ * Records that the hand meets the condition of a yaku. `sets` form it, and are empty for a
+ * situational yaku. A yaku that needs a closed hand is ignored when the hand is open.
+ */
+export type AwardYaku = (id: YakuId, sets: readonly HandSet[], reason?: YakuhaiReason) => void;

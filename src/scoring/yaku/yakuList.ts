@@ -1,24 +1,43 @@
-import { HONOR_YAKU } from './honorYaku';
-import { SEQUENCE_YAKU } from './sequenceYaku';
-import { SHAPE_YAKU } from './shapeYaku';
-import { SITUATION_YAKU } from './situationYaku';
-import { SUIT_YAKU } from './suitYaku';
-import { TERMINAL_YAKU } from './terminalYaku';
-import { TRIPLET_YAKU } from './tripletYaku';
-import type { YakuDefinition, YakuHan } from './yakuDefinition';
+import { YAKUMAN_HAN, type YakuHan } from './yakuDefinition';
 import type { YakuId } from './yakuIds';
 
-/** In the order in which a result lists its yaku. */
-export const YAKU_DEFINITIONS: readonly YakuDefinition[] = [
-  ...SITUATION_YAKU,
-  ...HONOR_YAKU,
-  ...SEQUENCE_YAKU,
-  ...TERMINAL_YAKU,
-  ...SHAPE_YAKU,
-  ...TRIPLET_YAKU,
-  ...SUIT_YAKU,
-];
-
-export const YAKU_HAN = Object.fromEntries(
-  YAKU_DEFINITIONS.map(({ id, closedHan, openHan }) => [id, { closedHan, openHan }]),
-) as Readonly<Record<YakuId, YakuHan>>;
+export const YAKU_HAN: Readonly<Record<YakuId, YakuHan>> = {
+  riichi: { closedHan: 1, openHan: null },
+  ippatsu: { closedHan: 1, openHan: null },
+  menzenTsumo: { closedHan: 1, openHan: null },
+  tanyao: { closedHan: 1, openHan: 1 },
+  pinfu: { closedHan: 1, openHan: null },
+  iipeikou: { closedHan: 1, openHan: null },
+  yakuhai: { closedHan: 1, openHan: 1 },
+  haitei: { closedHan: 1, openHan: 1 },
+  houtei: { closedHan: 1, openHan: 1 },
+  rinshan: { closedHan: 1, openHan: 1 },
+  chankan: { closedHan: 1, openHan: 1 },
+  doubleRiichi: { closedHan: 2, openHan: null },
+  chiitoitsu: { closedHan: 2, openHan: null },
+  toitoi: { closedHan: 2, openHan: 2 },
+  sanankou: { closedHan: 2, openHan: 2 },
+  sanshokuDoujun: { closedHan: 2, openHan: 1 },
+  sanshokuDoukou: { closedHan: 2, openHan: 2 },
+  ittsu: { closedHan: 2, openHan: 1 },
+  chanta: { closedHan: 2, openHan: 1 },
+  sankantsu: { closedHan: 2, openHan: 2 },
+  shousangen: { closedHan: 2, openHan: 2 },
+  honroutou: { closedHan: 2, openHan: 2 },
+  honitsu: { closedHan: 3, openHan: 2 },
+  junchan: { closedHan: 3, openHan: 2 },
+  ryanpeikou: { closedHan: 3, openHan: null },
+  chinitsu: { closedHan: 6, openHan: 5 },
+  kokushi: { closedHan: YAKUMAN_HAN, openHan: null },
+  suuankou: { closedHan: YAKUMAN_HAN, openHan: null },
+  daisangen: { closedHan: YAKUMAN_HAN, openHan: YAKUMAN_HAN },
+  shousuushii: { closedHan: YAKUMAN_HAN, openHan: YAKUMAN_HAN },
+  daisuushii: { closedHan: YAKUMAN_HAN, openHan: YAKUMAN_HAN },
+  tsuuiisou: { closedHan: YAKUMAN_HAN, openHan: YAKUMAN_HAN },
+  ryuuiisou: { closedHan: YAKUMAN_HAN, openHan: YAKUMAN_HAN },
+  chinroutou: { closedHan: YAKUMAN_HAN, openHan: YAKUMAN_HAN },
+  chuuren: { closedHan: YAKUMAN_HAN, openHan: null },
+  suukantsu: { closedHan: YAKUMAN_HAN, openHan: YAKUMAN_HAN },
+  tenhou: { closedHan: YAKUMAN_HAN, openHan: null },
+  chiihou: { closedHan: YAKUMAN_HAN, openHan: null },
+};
