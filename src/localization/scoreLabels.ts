@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { LIMIT_TIERS } from '../scoring/handValue';
-import type { WinResult } from '../scoring/resultTypes';
+import type { Payer, Payment, WinResult } from '../scoring/resultTypes';
 
 /** Indexed by `yakumanCount - 1`. */
 const YAKUMAN_NAME_KEYS = [
@@ -41,4 +41,23 @@ export function formatHandValue(result: WinResult, t: TFunction): string {
   ]
     .filter(Boolean)
     .join(t('result.value.separator'));
+}
+
+export interface LabeledPayment extends Payment {
+  /** Such as "Dealer pays" or "Each non-dealer pays". */
+  label: string;
+  /** `eachNonDealer` stands for several equal payments. */
+  payerGroup: Payer | 'eachNonDealer';
+}
+
+/** Returns one payment per kind of payer. */
+export function listLabeledPayments({ payments }: WinResult, t: TFunction): LabeledPayment[] {
+  return payments.flatMap(payment => {
+    const equalPayments = payments.filter(({ payer }) => payer === payment.payer);
+    if (payment !== equalPayments[0]) {
+      return [];
+    }
+    const payerGroup = equalPayments.length > 1 ? 'eachNonDealer' : payment.payer;
+    return { ...payment, payerGroup, label: t(`result.payments.payers.${payerGroup}`) };
+  });
 }

@@ -1,0 +1,64 @@
+import { useEffect, type ReactElement } from 'react';
+import { Animated, Easing, useAnimatedValue, View, type ViewStyle } from 'react-native';
+
+import { colors } from '../../../styles/theme';
+import styles from './Celebration.style';
+
+const DURATION_MS = 1500;
+const PARTICLE_COUNT = 26;
+const PARTICLE_COLORS = [colors.accent, colors.text, colors.warning, colors.valid];
+const MAX_OFFSET = { x: 180, y: 66 };
+/** Adjacent particles travel different fractions of `MAX_OFFSET`, so they do not form a ring. */
+const DISTANCE_RATIOS = [1, 0.72, 0.9, 0.62, 0.82];
+
+function createParticleStyle(
+  index: number,
+  progress: Animated.Value,
+): Animated.WithAnimatedObject<ViewStyle> {
+  const angle = (2 * Math.PI * index) / PARTICLE_COUNT;
+  const distanceRatio = DISTANCE_RATIOS[index % DISTANCE_RATIOS.length];
+  const x = Math.cos(angle) * MAX_OFFSET.x * distanceRatio;
+  const y = Math.sin(angle) * MAX_OFFSET.y * distanceRatio;
+  const inputRange = [0, 1];
+  return {
+    backgroundColor: PARTICLE_COLORS[index % PARTICLE_COLORS.length],
+    opacity: progress.interpolate({ inputRange: [0, 0.3, 0.9, 1], outputRange: [0, 1, 1, 0] }),
+    transform: [
+      { translateX: progress.interpolate({ inputRange, outputRange: [0, x] }) },
+      { translateY: progress.interpolate({ inputRange, outputRange: [0, y] }) },
+      {
+        rotate: progress.interpolate({
+          inputRange,
+          outputRange: ['0rad', `${Math.PI + 2 * angle}rad`],
+        }),
+      },
+    ],
+  };
+}
+
+/** One burst of confetti, centred behind its siblings. */
+export default function Celebration(): ReactElement {
+  const progress = useAnimatedValue(0);
+
+  useEffect(() => {
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return animation.stop;
+  }, [progress]);
+
+  return (
+    <View style={styles.layer} aria-hidden>
+      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
+        <Animated.View
+          key={index}
+          style={[styles.particle, createParticleStyle(index, progress)]}
+        />
+      ))}
+    </View>
+  );
+}

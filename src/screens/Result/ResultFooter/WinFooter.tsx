@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/ui/Button/Button';
+import type { ResultParams } from '../../../navigation/routes';
+import type { WinResult } from '../../../scoring/resultTypes';
+import type { HandActions } from '../useHandActions';
+import styles from './ResultFooter.style';
+import SaveButton from './SaveButton';
+
+interface WinFooterProps {
+  params: ResultParams;
+  result: WinResult;
+  /** Null for an example. */
+  actions: HandActions | null;
+}
+
+function WinFooter({ params, result, actions }: WinFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showTableProps = {
+    icon: Maximize,
+    label: t('result.actions.showTable'),
+    onPress: () => navigation.navigate('TableDisplay', { result, context: params.context }),
+  };
+
+  if (!actions) {
+    return (
+      <>
+        <Button label={t('common.gotIt')} style={styles.main} onPress={navigation.goBack} />
+        <Button {...showTableProps} variant="secondary" isCompact style={styles.secondary} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button {...showTableProps} style={styles.main} />
+      <SaveButton params={params} result={result} />
+      <Button
+        variant="secondary"
+        isCompact
+        label={t('result.actions.editHand')}
+        style={styles.secondary}
+        onPress={actions.editHand}
+      />
+    </>
+  );
+}
+
+export default memo(WinFooter);

@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import IconButton from '../../../components/ui/IconButton/IconButton';
+import Screen from '../../../components/ui/Screen/Screen';
+import ScreenHeader from '../../../components/ui/ScreenHeader/ScreenHeader';
+import ScreenScrollView from '../../../components/ui/ScreenScrollView/ScreenScrollView';
+import type { HandActions } from '../useHandActions';
+import styles from './ResultLayout.style';
+
+const STICKY_CHILD_INDEXES = [1];
+
+interface ResultLayoutProps {
+  /** Null for an example. */
+  actions: HandActions | null;
+  /** Replaces the header's title after `summary` has scrolled out of view. */
+  collapsedTitle: string;
+  summary: ReactNode;
+  /** Stays visible while `children` scroll. */
+  hand: ReactNode;
+  children: ReactNode;
+  footer: ReactNode;
+}
+
+export default function ResultLayout({
+  actions,
+  collapsedTitle,
+  summary,
+  hand,
+  children,
+  footer,
+}: ResultLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const summaryHeight = useRef(Infinity);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const title = t(actions ? 'result.title' : 'result.exampleTitle');
+
+  return (
+    <Screen footer={<View style={styles.footer}>{footer}</View>}>
+      <ScreenHeader
+        title={isCollapsed ? collapsedTitle : title}
+        actions={
+          actions && (
+            <IconButton
+              icon={Plus}
+              label={t('result.actions.newHand')}
+              onPress={actions.startNewHand}
+            />
+          )
+        }
+      />
+      <ScreenScrollView
+        stickyHeaderIndices={STICKY_CHILD_INDEXES}
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.contentOffset.y >= summaryHeight.current)
+        }
+      >
+        <View
+          onLayout={({ nativeEvent }) => {
+            summaryHeight.current = nativeEvent.layout.height;
+          }}
+        >
+          {summary}
+        </View>
+        <View style={[styles.hand, isCollapsed && styles.pinnedHand]}>{hand}</View>
+        <View style={styles.body}>{children}</View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

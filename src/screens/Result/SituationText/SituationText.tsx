@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/ui/AppText/AppText';
+import { findRelevantWinds } from '../../../editor/windRelevance';
+import type { ScoringInput } from '../../../scoring/types';
+import { colors } from '../../../styles/theme';
+import styles from './SituationText.style';
+
+interface SituationTextProps {
+  input: ScoringInput;
+}
+
+/** Omits a wind that cannot change the score, because the user was not asked for it. */
+export default function SituationText({
+  input: { hand, context, rules },
+}: SituationTextProps): ReactElement {
+  const { t } = useTranslation();
+  const relevantWinds = findRelevantWinds(hand, context, rules);
+  const answers = [
+    t(`result.situation.${context.winType}`),
+    t(`result.situation.${context.isDealer ? 'dealer' : 'nonDealer'}`),
+    relevantWinds.roundWind && t(`common.rounds.${context.roundWind}`),
+    relevantWinds.seatWind &&
+      t('result.situation.seat', { seat: t(`common.seats.${context.seatWind}`) }),
+  ];
+
+  return (
+    <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.text}>
+      {answers.filter(Boolean).join(t('result.situation.separator'))}
+    </AppText>
+  );
+}

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing } from '../../styles/theme';
+import { CARD_GAP, CARD_PADDING } from './tableLayout';
+
+export default StyleSheet.create({
+  cards: { gap: CARD_GAP, marginVertical: CARD_GAP },
+  landscapeCards: { flexDirection: 'row', marginVertical: spacing.sm },
+  card: { gap: 0, padding: CARD_PADDING, borderRadius: radii.sheet },
+  landscapeCard: { flex: 1 },
+});
