@@ -1,7 +1,8 @@
 import { createContext } from '../scoring/defaults';
 import { listMeldTileIndexes } from '../scoring/melds';
 import { parseHand, parseTiles } from '../scoring/notation';
-import type { HandSet } from '../scoring/resultTypes';
+import type { HandSet, ScoredYaku } from '../scoring/resultTypes';
+import { scoreHand } from '../scoring/scoreHand';
 import { compareTiles, listHandTiles } from '../scoring/tiles';
 import type { Hand, RuleSettings, ScoringInput, WinContext } from '../scoring/types';
 
@@ -49,4 +50,9 @@ export function createExample(source: ExampleSource, rules: RuleSettings): Examp
     rules,
     groups: [...listConcealedGroups(source.hand, hand), ...meldGroups],
   };
+}
+
+export function listExampleYaku({ hand, context, rules }: Example): ScoredYaku[] {
+  const result = scoreHand(hand, context, rules);
+  return result.valid ? result.yaku : [];
 }

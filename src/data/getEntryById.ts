@@ -1,6 +1,6 @@
 export function getEntryById<Entry extends { id: string }>(
   entries: readonly Entry[],
-  id: Entry['id'],
+  id: string,
 ): Entry {
   const entry = entries.find(candidate => candidate.id === id);
   if (!entry) {

@@ -18,10 +18,20 @@ export interface LessonTileGroup {
   isInvalid?: boolean;
 }
 
+export interface LessonDoraPair {
+  indicator: TileCode;
+  dora: TileCode;
+}
+
+export interface LessonPayment {
+  amount: number;
+  label: Localized<string>;
+}
+
 export type LessonPicture =
   | { kind: 'tiles'; groups: LessonTileGroup[] }
-  | { kind: 'dora'; pairs: { indicator: TileCode; dora: TileCode }[] }
-  | { kind: 'sticks'; payments: { amount: number; label: Localized<string> }[] }
+  | { kind: 'dora'; pairs: LessonDoraPair[] }
+  | { kind: 'sticks'; payments: LessonPayment[] }
   | { kind: 'seats'; roundWind: WinContext['roundWind']; highlightedSeat: Wind };
 
 export interface LessonPage {
@@ -55,6 +65,17 @@ export interface Lesson {
 
 export const LESSONS = lessonsJson as readonly Lesson[];
 
-export function getLesson(id: LessonId): Lesson {
+export function getLesson(id: string): Lesson {
   return getEntryById(LESSONS, id);
+}
+
+/** Returns the first uncompleted lesson after `currentId`, wrapping around to the first lesson. */
+export function findNextLesson(
+  completedIds: readonly string[],
+  currentId?: LessonId,
+): Lesson | undefined {
+  const startIndex = LESSONS.findIndex(lesson => lesson.id === currentId) + 1;
+  return [...LESSONS.slice(startIndex), ...LESSONS.slice(0, startIndex)].find(
+    ({ id }) => id !== currentId && !completedIds.includes(id),
+  );
 }

@@ -1,6 +1,6 @@
 import { createRules, DEFAULT_RULES } from '../scoring/defaults';
 import { scoreHand } from '../scoring/scoreHand';
-import { calculateCellScore, FU_COLUMNS, getCellExample, HAN_ROWS, LIMIT_ROWS } from './scoreTable';
+import { calculateCellScore, FU_GRIDS, getCellExample, HAN_ROWS, LIMIT_ROWS } from './scoreTable';
 
 const NON_DEALER_RON = { isDealer: false, winType: 'ron' };
 const NON_DEALER_TSUMO = { isDealer: false, winType: 'tsumo' };
@@ -18,9 +18,9 @@ const ALL_RULE_SETTINGS = [
 );
 
 const CELL_HALVES = [
-  ...FU_COLUMNS.flatMap(fu =>
-    HAN_ROWS.map(han => ({ name: `${han} han ${fu} fu`, cell: { han, fu } })),
-  ),
+  ...Object.values(FU_GRIDS)
+    .flat()
+    .flatMap(fu => HAN_ROWS.map(han => ({ name: `${han} han ${fu} fu`, cell: { han, fu } }))),
   ...LIMIT_ROWS.map(cell => ({ name: cell.limit, cell })),
 ].flatMap(half => ['ron', 'tsumo'].map(winType => ({ ...half, winType })));
 

@@ -8,8 +8,14 @@ import { getEntryById } from './getEntryById';
 import examplesJson from './scoreTableExamples.json';
 
 export const HAN_ROWS: readonly number[] = [1, 2, 3, 4];
-export const FU_COLUMNS: readonly number[] = [20, 25, 30, 40, 50, 60, 70, 80, 90, 100, 110];
-export const COMMON_FU_COLUMNS: readonly number[] = [30, 40, 50];
+
+/** Every fu value, in grids of at most three columns, which is what fits a 360 dp screen. */
+export const FU_GRIDS = {
+  low: [20, 25],
+  common: [30, 40, 50],
+  high: [60, 70, 80],
+  highest: [90, 100, 110],
+} as const;
 
 export interface LimitRow extends LimitTier {
   /** Null for yakuman. */

@@ -61,6 +61,10 @@ const STRATEGIES: readonly SearchStrategy[] = [
   },
 ];
 
+export function isBlankQuery(query: string): boolean {
+  return normalizeSearchText(query) === '';
+}
+
 function createSearch<Entry>(
   entries: readonly Entry[],
   getFields: (entry: Entry) => SearchFields,
@@ -80,7 +84,7 @@ function createSearch<Entry>(
   }
 
   return query => {
-    if (normalizeSearchText(query) === '') {
+    if (isBlankQuery(query)) {
       return [...entries];
     }
     for (const strategy of STRATEGIES) {

@@ -1,10 +1,9 @@
 import type { Localized } from '../localization/languages';
 import { DEFAULT_RULES } from '../scoring/defaults';
-import { scoreHand } from '../scoring/scoreHand';
 import type { YakuHan } from '../scoring/yaku/yakuDefinition';
 import type { YakuId } from '../scoring/yaku/yakuIds';
 import { YAKU_HAN } from '../scoring/yaku/yakuList';
-import { createExample, type Example, type ExampleSource } from './example';
+import { createExample, listExampleYaku, type Example, type ExampleSource } from './example';
 import { getEntryById } from './getEntryById';
 import yakuJson from './yaku.json';
 
@@ -69,8 +68,7 @@ export function getYakuEntry(id: YakuId): YakuEntry {
 /** The example carries its own rules, so it opens under any settings. */
 export function getValidExample({ id, validExample }: YakuEntry): YakuExample {
   const example = createExample(validExample, DEFAULT_RULES);
-  const result = scoreHand(example.hand, example.context, example.rules);
-  const matchingYaku = result.valid ? result.yaku.filter(yaku => yaku.id === id) : [];
+  const matchingYaku = listExampleYaku(example).filter(yaku => yaku.id === id);
   return { ...example, markedTileIndexes: matchingYaku.flatMap(yaku => yaku.tileIdx) };
 }
 

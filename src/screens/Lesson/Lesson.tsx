@@ -1,12 +1,24 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 
-import Screen from '../../components/ui/Screen/Screen';
-import ScreenHeader from '../../components/ui/ScreenHeader/ScreenHeader';
+import { getLesson } from '../../data/lessons';
+import type { RouteProps } from '../../navigation/routes';
+import LessonReader from './LessonReader';
 
-export default function Lesson(): ReactElement {
+export default function Lesson({ navigation, route }: RouteProps<'Lesson'>): ReactElement {
+  const lesson = getLesson(route.params.lessonId);
+
+  useLayoutEffect(() => {
+    // From iOS 26 a right swipe anywhere closes the screen, which would replace the page swipe.
+    navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
+
+  // The key resets the page and the answer when `lessonId` changes on the open screen.
   return (
-    <Screen>
-      <ScreenHeader title="Lesson" />
-    </Screen>
+    <LessonReader
+      key={lesson.id}
+      lesson={lesson}
+      onOpenLesson={lessonId => navigation.setParams({ lessonId })}
+      onFinish={navigation.goBack}
+    />
   );
 }

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../styles/theme';
+
+export default StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: sizes.cardPadding,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  emblem: { width: 77, height: 52, alignItems: 'center', justifyContent: 'center' },
+  emblemTiles: { flexDirection: 'row', gap: 1 },
+  text: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

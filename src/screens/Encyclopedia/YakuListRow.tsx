@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import TileGraphic from '../../components/mahjong/TileView/TileGraphic';
+import AppPressable from '../../components/ui/AppPressable/AppPressable';
+import AppText from '../../components/ui/AppText/AppText';
+import Gradient from '../../components/ui/Gradient/Gradient';
+import Icon from '../../components/ui/Icon/Icon';
+import type { YakuEntry } from '../../data/yaku';
+import { formatYakuHan } from '../../localization/formatYakuHan';
+import { useLanguage } from '../../localization/LanguageContext';
+import { parseTiles } from '../../scoring/notation';
+import type { YakuId } from '../../scoring/yaku/yakuIds';
+import { colors, radii } from '../../styles/theme';
+import { YAKU_EMBLEMS } from './yakuEmblems';
+import styles from './YakuListRow.style';
+
+const TILE_WIDTH = 21;
+
+interface YakuListRowProps {
+  entry: YakuEntry;
+  onOpen(yakuId: YakuId): void;
+}
+
+function YakuListRow({ entry, onOpen }: YakuListRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, plainName } = entry.text[useLanguage()];
+  const emblem = YAKU_EMBLEMS[entry.id];
+
+  return (
+    <AppPressable style={styles.row} onPress={() => onOpen(entry.id)}>
+      <View style={styles.emblem} aria-hidden>
+        <Gradient name="primary" borderRadius={radii.small} />
+        {typeof emblem === 'string' ? (
+          <View style={styles.emblemTiles}>
+            {parseTiles(emblem).map((tile, index) => (
+              <TileGraphic key={index} {...tile} width={TILE_WIDTH} />
+            ))}
+          </View>
+        ) : (
+          <Icon icon={emblem} size={28} color={colors.accent} />
+        )}
+      </View>
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="captionStrong" color={colors.accent}>
+            {formatYakuHan(entry.closedHan, t)}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="caption">{plainName}</AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t(`learn.yaku.frequencies.${entry.frequency}`)}
+          </AppText>
+        </View>
+      </View>
+    </AppPressable>
+  );
+}
+
+export default memo(YakuListRow);

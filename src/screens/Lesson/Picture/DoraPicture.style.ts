@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { ROW_GAP } from './pictureLayout';
+
+export default StyleSheet.create({
+  pairs: { alignItems: 'center', gap: ROW_GAP },
+  labels: { flexDirection: 'row' },
+});

@@ -1,0 +1,45 @@
+import { memo, type ReactElement } from 'react';
+
+import SeatDiagram from '../../../components/mahjong/SeatDiagram/SeatDiagram';
+import Card from '../../../components/ui/Card/Card';
+import Glow from '../../../components/ui/Glow/Glow';
+import type { LessonPicture } from '../../../data/lessons';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
+import DoraPicture from './DoraPicture';
+import styles from './Picture.style';
+import type { PictureSize } from './pictureLayout';
+import SticksPicture from './SticksPicture';
+import TilesPicture from './TilesPicture';
+
+interface PictureProps {
+  picture: LessonPicture;
+  /** The content is sized to fit. The card grows only for enlarged text. */
+  height: number;
+}
+
+function renderContent(picture: LessonPicture, size: PictureSize): ReactElement {
+  switch (picture.kind) {
+    case 'tiles':
+      return <TilesPicture groups={picture.groups} size={size} />;
+    case 'dora':
+      return <DoraPicture pairs={picture.pairs} size={size} />;
+    case 'sticks':
+      return <SticksPicture payments={picture.payments} size={size} />;
+    case 'seats':
+      return <SeatDiagram roundWind={picture.roundWind} selectedSeat={picture.highlightedSeat} />;
+  }
+}
+
+function Picture({ picture, height }: PictureProps): ReactElement {
+  const { contentWidth, cardContentWidth } = useScreenLayout();
+  const cardInset = contentWidth - cardContentWidth;
+
+  return (
+    <Card style={[styles.card, { minHeight: height }]}>
+      <Glow width={contentWidth} height={height} />
+      {renderContent(picture, { width: cardContentWidth, height: height - cardInset })}
+    </Card>
+  );
+}
+
+export default memo(Picture);

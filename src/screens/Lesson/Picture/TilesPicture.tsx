@@ -1,0 +1,64 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import TileGroup from '../../../components/mahjong/TileGroup/TileGroup';
+import type { TileEmphasis } from '../../../components/mahjong/TileView/TileView';
+import AppText from '../../../components/ui/AppText/AppText';
+import Icon from '../../../components/ui/Icon/Icon';
+import type { LessonTileGroup } from '../../../data/lessons';
+import { useLanguage } from '../../../localization/LanguageContext';
+import { parseTiles } from '../../../scoring/notation';
+import { colors } from '../../../styles/theme';
+import { fitTileWidthToGroups, type PictureSize } from './pictureLayout';
+import styles from './TilesPicture.style';
+
+interface TilesPictureProps {
+  groups: readonly LessonTileGroup[];
+  size: PictureSize;
+}
+
+function getEmphasis(group: LessonTileGroup, tileIndex: number): TileEmphasis | undefined {
+  if (group.isInvalid) {
+    return 'invalid';
+  }
+  return group.highlightedTileIndexes?.includes(tileIndex) ? 'highlighted' : undefined;
+}
+
+function getLabelColor(group: LessonTileGroup): string {
+  if (group.isInvalid) {
+    return colors.invalid;
+  }
+  return group.highlightedTileIndexes ? colors.accent : colors.text;
+}
+
+export default function TilesPicture({ groups, size }: TilesPictureProps): ReactElement {
+  const language = useLanguage();
+  const tileWidth = fitTileWidthToGroups(groups, size);
+
+  return (
+    <View style={styles.groups}>
+      {groups.map((group, groupIndex) => {
+        const tiles = parseTiles(group.tiles);
+        return (
+          <View key={groupIndex} style={styles.group}>
+            <TileGroup
+              tiles={tiles}
+              tileWidth={tileWidth}
+              meldType={group.meldType}
+              emphases={tiles.map((_, tileIndex) => getEmphasis(group, tileIndex))}
+            />
+            {group.label && (
+              <View style={styles.label}>
+                {group.isInvalid && <Icon icon={X} size={15} color={colors.invalid} />}
+                <AppText variant="captionStrong" color={getLabelColor(group)}>
+                  {group.label[language]}
+                </AppText>
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
