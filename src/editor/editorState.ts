@@ -47,7 +47,7 @@ export function getRemovableSlot({ draft, cursor }: EditorState): Slot | null {
   return cursor.kind === 'kanQuestion' ? null : findLastSlot(draft);
 }
 
-export function canPutTile(draft: Draft, slot: Slot, tile: Tile, rules: RuleSettings): boolean {
+function canPutTile(draft: Draft, slot: Slot, tile: Tile, rules: RuleSettings): boolean {
   const editedDraft = putTile(draft, slot, tile, rules);
   const addedTiles = slot.area === 'melds' ? editedDraft.melds[slot.index].tiles : [tile];
   return editedDraft !== draft && canSupplyTiles(editedDraft, addedTiles, rules);

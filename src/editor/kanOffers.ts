@@ -12,24 +12,25 @@ export interface KanOffers {
   pairs: Tile[][];
 }
 
-/** Makes a kan of `copies`: four concealed tiles, or the two visible ones of a closed kan. */
+/** `copies` is all four tiles of a kan, or the two visible tiles of a closed kan. */
+export function completeKanTiles(copies: Tile[], rules: RuleSettings): Tile[] {
+  const { code } = copies[0];
+  const isRedFiveHidden = rules.redDora && isFive(copies[0]) && !copies.some(tile => tile.red);
+  return copies.length === 2
+    ? [{ code, red: isRedFiveHidden }, ...copies, { code, red: false }]
+    : copies;
+}
+
 export function acceptKanOffer(
   draft: Draft,
   copies: Tile[],
   type: KanType,
   rules: RuleSettings,
 ): Draft {
-  const { code } = copies[0];
-  const isRedFiveHidden = rules.redDora && isFive(copies[0]) && !copies.some(tile => tile.red);
-  const hiddenTiles = [
-    { code, red: isRedFiveHidden },
-    { code, red: false },
-  ];
-  const tiles = copies.length === 2 ? [...copies, ...hiddenTiles] : copies;
   return {
     ...draft,
-    concealed: draft.concealed.filter(tile => tile.code !== code),
-    melds: [...draft.melds, { type, tiles }],
+    concealed: draft.concealed.filter(tile => tile.code !== copies[0].code),
+    melds: [...draft.melds, { type, tiles: completeKanTiles(copies, rules) }],
   };
 }
 

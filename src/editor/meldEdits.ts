@@ -159,6 +159,9 @@ export function toggleRedFive(draft: Draft, meldIndex: number): Draft {
 }
 
 export function canToggleRedFive(draft: Draft, meldIndex: number, rules: RuleSettings): boolean {
-  const fives = draft.melds[meldIndex].tiles.filter(isFive);
-  return fives.length > 0 && canSupplyTiles(toggleRedFive(draft, meldIndex), fives, rules);
+  const five = draft.melds[meldIndex].tiles.find(isFive);
+  const problems = findSupplyProblems(toggleRedFive(draft, meldIndex), rules);
+  return (
+    five !== undefined && !problems.some(problem => 'code' in problem && problem.code === five.code)
+  );
 }

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppPressable, { type AppPressableProps } from '../../ui/AppPressable/AppPressable';
+import styles from './TileChoice.style';
+
+interface TileChoiceProps extends AppPressableProps {
+  /** The accessible name, which replaces the names of the tiles inside. */
+  label: string;
+}
+
+/** A button whose content is a picture made of tiles. `aria-checked` gives it the selected look. */
+export default function TileChoice({
+  label,
+  children,
+  style,
+  ...pressableProps
+}: TileChoiceProps): ReactElement {
+  return (
+    <AppPressable
+      aria-label={label}
+      style={[styles.choice, pressableProps['aria-checked'] && styles.checked, style]}
+      {...pressableProps}
+    >
+      <View aria-hidden style={styles.content}>
+        {children}
+      </View>
+    </AppPressable>
+  );
+}

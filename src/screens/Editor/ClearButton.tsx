@@ -1,0 +1,19 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../components/ui/IconButton/IconButton';
+import { findLastSlot } from '../../editor/slots';
+import { useDraftStore } from '../../store/StoresContext';
+
+function ClearButton(): ReactElement {
+  const { t } = useTranslation();
+  const isEmpty = useDraftStore(state => findLastSlot(state.draft) === null);
+  const clearHand = useDraftStore(state => state.clearHand);
+
+  return (
+    <IconButton icon={Trash2} label={t('editor.clear')} disabled={isEmpty} onPress={clearHand} />
+  );
+}
+
+export default memo(ClearButton);

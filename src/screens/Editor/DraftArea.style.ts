@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../styles/theme';
+
+export default StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { gap: spacing.sm, paddingTop: 0, paddingBottom: 0 },
+  compactContent: { gap: spacing.xs },
+  indicators: { paddingVertical: spacing.sm },
+  compactIndicators: { paddingVertical: 3 },
+});

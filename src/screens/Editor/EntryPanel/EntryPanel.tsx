@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { PaletteKeyState } from '../../../components/mahjong/TilePalette/PaletteKey';
+import TilePalette from '../../../components/mahjong/TilePalette/TilePalette';
+import { enterTile, getRemovableSlot, type EditorState } from '../../../editor/editorState';
+import { findActiveWaits } from '../../../editor/guidance';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
+import type { Tile } from '../../../scoring/types';
+import type { HandProblem } from '../../../scoring/validation/problemTypes';
+import { useDraftStore, useSettingsStore } from '../../../store/StoresContext';
+import { sizes } from '../../../styles/theme';
+import ClearButton from '../ClearButton';
+import styles, { PANEL_PADDING } from './EntryPanel.style';
+import ModeTabs from './ModeTabs';
+import NextButton from './NextButton';
+
+interface EntryPanelProps {
+  editorState: EditorState;
+  problems: readonly HandProblem[];
+  onNext(): void;
+}
+
+/** Has a constant height at the bottom of the screen, so that no key moves between taps. */
+export default function EntryPanel({
+  editorState,
+  problems,
+  onNext,
+}: EntryPanelProps): ReactElement {
+  const { contentWidth, isCompactHeight } = useScreenLayout();
+  const rules = useSettingsStore(state => state.rules);
+  const onPressTile = useDraftStore(state => state.enterTile);
+  const clearSlot = useDraftStore(state => state.clearSlot);
+  const removableSlot = getRemovableSlot(editorState);
+  const waits = findActiveWaits(editorState, rules);
+
+  function getKeyState(tile: Tile): PaletteKeyState {
+    if (!enterTile(editorState, tile, rules)) {
+      return 'disabled';
+    }
+    if (waits.length === 0) {
+      return 'available';
+    }
+    return waits.includes(tile.code) ? 'wait' : 'muted';
+  }
+
+  return (
+    <View style={[styles.panel, isCompactHeight && styles.compactPanel]}>
+      <ModeTabs />
+      <TilePalette
+        width={contentWidth + 2 * (sizes.screenPadding - PANEL_PADDING)}
+        getKeyState={getKeyState}
+        onPressTile={onPressTile}
+        onRemove={removableSlot && (() => clearSlot(removableSlot))}
+      />
+      <View style={styles.footer}>
+        {/* After a scan, Retake takes the position of Clear in the header. */}
+        {editorState.draft.source === 'camera' && <ClearButton />}
+        <NextButton editorState={editorState} problems={problems} onPress={onNext} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import {
+  calculateHandLayout,
+  type DisplayedSet,
+} from '../../../components/mahjong/HandView/handLayout';
+import type { Draft } from '../../../editor/draft';
+import { HAND_SIZE } from '../../../scoring/winShapes';
+
+const PREFERRED_ROW_COUNT = 2;
+/** Below this width a tile is hard to tap, so the hand takes another row instead. */
+const MIN_TILE_WIDTH = 27;
+
+/** The number of tiles, the winning tile aside, that the hand still lacks. */
+export function countEmptySlots({ concealed, melds }: Draft): number {
+  return Math.max(0, HAND_SIZE - 1 - concealed.length - 3 * melds.length);
+}
+
+/** Reserves room for the empty slots and the "+" slot, so that entering a tile resizes nothing. */
+export function calculateTileWidth(draft: Draft, width: number, maxTileWidth: number): number {
+  const singleCount = draft.concealed.length + countEmptySlots(draft) + 1;
+  const sets: DisplayedSet[] = [
+    ...Array.from({ length: singleCount }, (_, index) => ({ tileIdx: [index] })),
+    ...draft.melds.map(({ type, tiles }) => ({ tileIdx: [...tiles.keys()], meldType: type })),
+  ];
+  const { tileWidth, rows } = calculateHandLayout(sets, {
+    width,
+    maxTileWidth,
+    preferredRowCount: PREFERRED_ROW_COUNT,
+  });
+  return rows.length > PREFERRED_ROW_COUNT ? MIN_TILE_WIDTH : Math.max(tileWidth, MIN_TILE_WIDTH);
+}
