@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import {
+  getFacePaths,
+  TILE_BODY_LAYERS,
+  TILE_CORNER_RADIUS,
+  TILE_VIEW_BOX,
+} from '../../../assets/tiles/tileArt';
+import type { Hand } from '../../../scoring/types';
+import { calculateThumbnailLayout } from './thumbnailLayout';
+
+const MAX_TILE_WIDTH = 30;
+
+function getBodyPath(x: number, { y, height }: { y: number; height: number }): string {
+  const radius = TILE_CORNER_RADIUS;
+  const edgeWidth = TILE_VIEW_BOX.width - 2 * radius;
+  const edgeHeight = height - 2 * radius;
+  const arc = `a${radius} ${radius} 0 0 1`;
+  return [
+    `M${x + radius} ${y}`,
+    `h${edgeWidth} ${arc} ${radius} ${radius}`,
+    `v${edgeHeight} ${arc} ${-radius} ${radius}`,
+    `h${-edgeWidth} ${arc} ${-radius} ${-radius}`,
+    `v${-edgeHeight} ${arc} ${radius} ${-radius}z`,
+  ].join('');
+}
+
+interface HandThumbnailProps {
+  hand: Hand;
+  maxWidth: number;
+}
+
+/**
+ * Draws the whole hand in one SVG, with one path per body layer. HandView mounts about five times
+ * as many views, which is too slow for a list of hands.
+ */
+function HandThumbnail({ hand, maxWidth }: HandThumbnailProps): ReactElement {
+  const { positions, width } = calculateThumbnailLayout(hand);
+  const { height } = TILE_VIEW_BOX;
+  const scale = Math.min(maxWidth / width, MAX_TILE_WIDTH / TILE_VIEW_BOX.width);
+  const facePaths = positions.flatMap(({ tile, x }) =>
+    getFacePaths(tile).map(path => ({ ...path, x })),
+  );
+
+  return (
+    <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+      {TILE_BODY_LAYERS.map(layer => (
+        <Path
+          key={layer.y}
+          d={positions.map(({ x }) => getBodyPath(x, layer)).join('')}
+          fill={layer.fill}
+        />
+      ))}
+      {facePaths.map(({ d, fill, x }, index) => (
+        <Path key={index} d={d} fill={fill} transform={[{ translateX: x }]} />
+      ))}
+    </Svg>
+  );
+}
+
+export default memo(HandThumbnail);

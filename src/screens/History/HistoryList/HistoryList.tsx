@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
+import type { Swipeable } from 'react-native-gesture-handler';
+
+import AppText from '../../../components/ui/AppText/AppText';
+import FadeIn from '../../../components/ui/FadeIn/FadeIn';
+import type { HistoryEntry } from '../../../store/history/historyEntry';
+import { useHistoryStore } from '../../../store/StoresContext';
+import { colors } from '../../../styles/theme';
+import EntryRow from '../EntryRow/EntryRow';
+import { createHistoryItems, type HistoryItem } from '../historyItems';
+import { useDateLabels } from '../useDateLabels';
+import styles from './HistoryList.style';
+import ListFooter from './ListFooter';
+
+/** The next page loads when this many viewport heights of entries remain. */
+const END_REACHED_THRESHOLD = 1.5;
+/** Anchoring the first visible entry would leave an entry restored above it out of view. */
+const CONTENT_POSITION = { disabled: true };
+
+interface HistoryListProps {
+  entries: readonly HistoryEntry[];
+}
+
+function HistoryList({ entries }: HistoryListProps): ReactElement {
+  const navigation = useNavigation();
+  const dateLabels = useDateLabels();
+  const loadNextPage = useHistoryStore(state => state.loadNextPage);
+  const deleteEntry = useHistoryStore(state => state.deleteEntry);
+  const openRowRef = useRef<Swipeable>(null);
+  const items = useMemo(() => createHistoryItems(entries), [entries]);
+
+  const openEntry = useCallback(
+    ({ hand, context, rules, result, source }: HistoryEntry) =>
+      navigation.navigate('Result', { origin: 'history', hand, context, rules, result, source }),
+    [navigation],
+  );
+
+  const renderItem = useCallback<ListRenderItem<HistoryItem>>(
+    ({ item }) =>
+      item.type === 'day' ? (
+        <AppText
+          role="heading"
+          variant="label"
+          color={colors.sectionLabel}
+          style={styles.dayHeader}
+        >
+          {dateLabels.formatDay(item.dayStart)}
+        </AppText>
+      ) : (
+        <EntryRow
+          entry={item.entry}
+          dateLabels={dateLabels}
+          openRowRef={openRowRef}
+          onOpen={openEntry}
+          onDelete={deleteEntry}
+        />
+      ),
+    [dateLabels, openEntry, deleteEntry],
+  );
+
+  return (
+    <FadeIn style={styles.list}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        ListFooterComponent={ListFooter}
+        contentContainerStyle={styles.content}
+        indicatorStyle="white"
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        onEndReachedThreshold={END_REACHED_THRESHOLD}
+        onEndReached={loadNextPage}
+        onScrollBeginDrag={() => openRowRef.current?.close()}
+      />
+    </FadeIn>
+  );
+}
+
+export default memo(HistoryList);
