@@ -3,11 +3,10 @@ import { formatHandValue } from '../../../localization/scoreLabels';
 import { getDoraCode } from '../../../scoring/dora';
 import type { ScoredDora, ScoredYaku } from '../../../scoring/resultTypes';
 import { listHandTiles } from '../../../scoring/tiles';
-import { isYakuman } from '../../../scoring/yaku/findYaku';
 import { joinSentences } from '../joinSentences';
 import type { IndicatedDora, Step, StepInput, StepItem } from './stepTypes';
 
-function createYakuItem(yaku: ScoredYaku, { t, language }: StepInput): StepItem {
+function createYakuItem(yaku: ScoredYaku, { result, t, language }: StepInput): StepItem {
   const { id, han, reason, tileIdx } = yaku;
   const { text, closedHan } = getYakuEntry(id);
   const { name, plainName, rule } = text[language];
@@ -19,7 +18,7 @@ function createYakuItem(yaku: ScoredYaku, { t, language }: StepInput): StepItem 
     id: `yaku:${reason ?? id}`,
     title: name,
     subtitle: reason ? t(`result.han.reasons.${reason}`) : plainName,
-    value: isYakuman(yaku) ? t('common.limits.yakuman') : String(han),
+    value: result.yakumanCount > 0 ? t('common.limits.yakuman') : String(han),
     explanation: joinSentences(sentences, t),
     tileIdx,
     yakuId: id,
