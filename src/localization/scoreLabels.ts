@@ -52,12 +52,12 @@ export interface LabeledPayment extends Payment {
 
 /** Returns one payment per kind of payer. */
 export function listLabeledPayments({ payments }: WinResult, t: TFunction): LabeledPayment[] {
-  return payments.flatMap(payment => {
-    const equalPayments = payments.filter(({ payer }) => payer === payment.payer);
-    if (payment !== equalPayments[0]) {
+  const payers = payments.map(({ payer }) => payer);
+  return payments.flatMap((payment, index) => {
+    if (payers.indexOf(payment.payer) < index) {
       return [];
     }
-    const payerGroup = equalPayments.length > 1 ? 'eachNonDealer' : payment.payer;
+    const payerGroup = payers.lastIndexOf(payment.payer) > index ? 'eachNonDealer' : payment.payer;
     return { ...payment, payerGroup, label: t(`result.payments.payers.${payerGroup}`) };
   });
 }

@@ -13,5 +13,6 @@ export default StyleSheet.create({
     justifyContent: 'center',
     gap: 10,
   },
+  situationText: { flexShrink: 1, paddingVertical: 10 },
   changeAnswers: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -11,7 +11,7 @@ import { formatHandValue } from '../../../localization/scoreLabels';
 import type { WinResult } from '../../../scoring/resultTypes';
 import type { ScoringInput } from '../../../scoring/types';
 import { colors } from '../../../styles/theme';
-import SituationText from '../SituationText/SituationText';
+import SituationText from '../SituationText';
 import AnimatedScore from './AnimatedScore';
 import Celebration from './Celebration';
 import styles from './Headline.style';
@@ -43,7 +43,9 @@ function Headline({ input, result, onChangeAnswers }: HeadlineProps): ReactEleme
         <AnimatedScore points={result.points} />
       </View>
       <View style={styles.situation}>
-        <SituationText input={input} />
+        <View style={styles.situationText}>
+          <SituationText input={input} />
+        </View>
         {onChangeAnswers && (
           <AppPressable style={styles.changeAnswers} onPress={onChangeAnswers}>
             <AppText variant="captionStrong" color={colors.accent}>

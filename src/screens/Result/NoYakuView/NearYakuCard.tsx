@@ -51,9 +51,7 @@ export default function NearYakuCard({
             {plainName}
           </AppText>
         </View>
-        <AppText color={colors.textSecondary}>
-          {describeNearYaku(nearYaku, winTile, t, language)}
-        </AppText>
+        <AppText variant="caption">{describeNearYaku(nearYaku, winTile, t, language)}</AppText>
         {'replacement' in nearYaku && (
           <View aria-hidden style={styles.replacement}>
             <TileArrow

@@ -13,7 +13,7 @@ import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useLanguage } from '../../../localization/LanguageContext';
 import type { ResultParams } from '../../../navigation/routes';
 import type { NoYakuResult } from '../../../scoring/resultTypes';
-import SituationText from '../SituationText/SituationText';
+import SituationText from '../SituationText';
 import { describeNoYakuReason } from './noYakuText';
 import styles from './ReasonCard.style';
 

@@ -6,12 +6,11 @@ export default StyleSheet.create({
   row: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  sticks: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  sticks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   stick: {
-    minWidth: 146,
+    minWidth: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingRight: spacing.xs,
   },
 });

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import IconButton from '../../../components/ui/IconButton/IconButton';
 import Screen from '../../../components/ui/Screen/Screen';
@@ -9,6 +9,7 @@ import ScreenHeader from '../../../components/ui/ScreenHeader/ScreenHeader';
 import ScreenScrollView from '../../../components/ui/ScreenScrollView/ScreenScrollView';
 import type { HandActions } from '../useHandActions';
 import styles from './ResultLayout.style';
+import { ScrollIntoViewContext, useScrollIntoView } from './scrollIntoView';
 
 const STICKY_CHILD_INDEXES = [1];
 
@@ -33,7 +34,10 @@ export default function ResultLayout({
   footer,
 }: ResultLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const summaryHeight = useRef(Infinity);
+  const summaryHeightRef = useRef(Infinity);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  const scrollIntoView = useScrollIntoView(scrollViewRef, scrollOffsetRef);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const title = t(actions ? 'result.title' : 'result.exampleTitle');
 
@@ -52,22 +56,26 @@ export default function ResultLayout({
         }
       />
       <ScreenScrollView
+        ref={scrollViewRef}
         stickyHeaderIndices={STICKY_CHILD_INDEXES}
         contentContainerStyle={styles.content}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y >= summaryHeight.current)
-        }
+        onScroll={({ nativeEvent }) => {
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+          setIsCollapsed(scrollOffsetRef.current >= summaryHeightRef.current);
+        }}
       >
         <View
           onLayout={({ nativeEvent }) => {
-            summaryHeight.current = nativeEvent.layout.height;
+            summaryHeightRef.current = nativeEvent.layout.height;
           }}
         >
           {summary}
         </View>
         <View style={[styles.hand, isCollapsed && styles.pinnedHand]}>{hand}</View>
-        <View style={styles.body}>{children}</View>
+        <View style={styles.body}>
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        </View>
       </ScreenScrollView>
     </Screen>
   );

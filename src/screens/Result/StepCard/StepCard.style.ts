@@ -14,5 +14,5 @@ export default StyleSheet.create({
     backgroundColor: colors.accent,
   },
   title: { flex: 1 },
-  note: { marginTop: spacing.xs },
+  note: { marginTop: 6 },
 });

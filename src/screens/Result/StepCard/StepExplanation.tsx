@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import TermText from '../../../components/mahjong/TermText/TermText';
 import TileArrow from '../../../components/mahjong/TileArrow/TileArrow';
 import Button from '../../../components/ui/Button/Button';
+import { useRequiredContext } from '../../../services/useRequiredContext';
+import { ScrollIntoViewContext } from '../ResultLayout/scrollIntoView';
 import type { StepItem } from '../steps/stepTypes';
 import styles from './StepExplanation.style';
 
@@ -19,10 +21,12 @@ interface StepExplanationProps {
 export default function StepExplanation({ item }: StepExplanationProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const scrollIntoView = useRequiredContext(ScrollIntoViewContext);
+  const viewRef = useRef<View>(null);
   const { title, explanation, indicatedDora = [], yakuId } = item;
 
   return (
-    <View>
+    <View ref={viewRef} onLayout={() => scrollIntoView(viewRef.current)}>
       <TermText variant="caption" style={!yakuId && styles.paragraph}>
         {explanation}
       </TermText>

@@ -5,7 +5,7 @@ import {
   listLabeledPayments,
   type LabeledPayment,
 } from '../../../localization/scoreLabels';
-import type { WinResult } from '../../../scoring/resultTypes';
+import type { Payment, WinResult } from '../../../scoring/resultTypes';
 import { joinSentences } from '../joinSentences';
 import type { Step, StepInput, StepItem } from './stepTypes';
 
@@ -29,6 +29,10 @@ function formatAddends(addends: number[]): string {
     .filter(addend => addend > 0)
     .map(formatPoints)
     .join(' + ');
+}
+
+function formatShare({ baseShare, splitExtra }: Payment): string {
+  return splitExtra > 0 ? `(${formatAddends([baseShare, splitExtra])})` : formatPoints(baseShare);
 }
 
 function sumHonbaPoints({ payments }: WinResult): number {
@@ -85,10 +89,7 @@ function createHandTotalItem({ result: { payments, points }, t }: StepInput): St
   return {
     id: 'handTotal',
     title: t('result.points.handTotal.title'),
-    subtitle: formatAddends([
-      ...payments.map(payment => payment.baseShare),
-      ...payments.map(payment => payment.splitExtra),
-    ]),
+    subtitle: payments.map(formatShare).join(' + '),
     value: formatPoints(points),
     explanation: t('result.points.handTotal.explanation'),
     isTotal: true,

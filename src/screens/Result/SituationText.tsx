@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AppText from '../../../components/ui/AppText/AppText';
-import { findRelevantWinds } from '../../../editor/windRelevance';
-import type { ScoringInput } from '../../../scoring/types';
-import { colors } from '../../../styles/theme';
-import styles from './SituationText.style';
+import AppText from '../../components/ui/AppText/AppText';
+import { findRelevantWinds } from '../../editor/windRelevance';
+import type { ScoringInput } from '../../scoring/types';
+import { colors } from '../../styles/theme';
 
 interface SituationTextProps {
   input: ScoringInput;
@@ -17,17 +16,22 @@ export default function SituationText({
 }: SituationTextProps): ReactElement {
   const { t } = useTranslation();
   const relevantWinds = findRelevantWinds(hand, context, rules);
-  const answers = [
+  const winAnswers = [
     t(`result.situation.${context.winType}`),
     t(`result.situation.${context.isDealer ? 'dealer' : 'nonDealer'}`),
+  ];
+  const windAnswers = [
     relevantWinds.roundWind && t(`common.rounds.${context.roundWind}`),
     relevantWinds.seatWind &&
       t('result.situation.seat', { seat: t(`common.seats.${context.seatWind}`) }),
-  ];
+  ].filter(Boolean);
+  const lines = [winAnswers, windAnswers]
+    .filter(answers => answers.length > 0)
+    .map(answers => answers.join(t('result.situation.separator')));
 
   return (
-    <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.text}>
-      {answers.filter(Boolean).join(t('result.situation.separator'))}
+    <AppText variant="caption" color={colors.textSecondary} isCentered>
+      {lines.join('\n')}
     </AppText>
   );
 }
