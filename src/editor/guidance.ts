@@ -85,14 +85,8 @@ function getCursorGuidance({ draft, cursor }: EditorState, rules: RuleSettings):
   }
 }
 
-/** A correction of an uncertain tile comes first, then kans, then any other correction. */
-function findRepair(draft: Draft, rules: RuleSettings): Guidance | null {
-  const corrections = draft.source === 'camera' ? suggestCorrections(draft, rules) : [];
+function findKanGuidance(draft: Draft, rules: RuleSettings): Guidance | null {
   const { quads, pairs } = findKanOffers(draft, rules);
-  const hasKanOffer = quads.length + pairs.length > 0;
-  if (corrections.some(({ scannedTile }) => !hasKanOffer || isUncertainTile(scannedTile))) {
-    return { kind: 'corrections', corrections };
-  }
   if (quads.length > 0) {
     return { kind: 'quadOffer', copies: quads[0] };
   }
@@ -106,6 +100,21 @@ export function isRuleProblem({ id }: HandProblem): boolean {
   );
 }
 
+/** In order of likelihood: an uncertain tile, a rule setting, a kan, any other misread tile. */
+function findRepair(draft: Draft, problem: HandProblem, rules: RuleSettings): Guidance | null {
+  const corrections = draft.source === 'camera' ? suggestCorrections(draft, rules) : [];
+  if (corrections.some(({ scannedTile }) => isUncertainTile(scannedTile))) {
+    return { kind: 'corrections', corrections };
+  }
+  if (isRuleProblem(problem)) {
+    return null;
+  }
+  return (
+    findKanGuidance(draft, rules) ??
+    (corrections.length > 0 ? { kind: 'corrections', corrections } : null)
+  );
+}
+
 function getProblemGuidance(
   draft: Draft,
   problem: HandProblem,
@@ -115,8 +124,7 @@ function getProblemGuidance(
   if (problem.id === 'missingTiles' && draft.source === 'manual') {
     return null;
   }
-  const isRepairable = !isRuleProblem(problem) && problem.id !== 'missingWinTile';
-  const repair = isRepairable ? findRepair(draft, rules) : null;
+  const repair = problem.id === 'missingWinTile' ? null : findRepair(draft, problem, rules);
   const lacksOnlyWinTile = problem.id === 'missingTiles' && hasWaitingSize(draft);
   return repair ?? (lacksOnlyWinTile ? null : { kind: 'problem', problem });
 }

@@ -1,0 +1,45 @@
+import { parseDraft, parseScan } from '../../dev/testing/drafts';
+import { DEFAULT_RULES } from '../scoring/defaults';
+import { createDraftFromScan } from './createDraft';
+import { findDraftProblems } from './draft';
+import { AUTOMATIC_CURSOR } from './editorState';
+import { getGuidance } from './guidance';
+
+function getDraftGuidance(draft) {
+  return getGuidance(
+    { draft, cursor: AUTOMATIC_CURSOR },
+    findDraftProblems(draft, DEFAULT_RULES),
+    DEFAULT_RULES,
+  );
+}
+
+it.each([
+  ['123m', { id: 'hand' }],
+  ['123m 567m 345p 22s 67s', { id: 'waits' }],
+  ['129m 567m 345p 22s 67s', { id: 'noWaits' }],
+  ['123m 567m 345p 22s 67s +8s', { id: 'dora' }],
+  ['122m 567m 345p 22s 67s +8s', { problem: { id: 'noWinningShape' } }],
+  ['5555m', { problem: { id: 'tooManyPlainFives' } }],
+])('guides the picked hand %s with %j', (notation, expected) => {
+  expect(getDraftGuidance(parseDraft(notation))).toMatchObject(expected);
+});
+
+it.each([
+  ['1m', { problem: { id: 'missingTiles', count: 13 } }],
+  ['123456789m 123456789p 123456789s EEE', { problem: { id: 'extraTiles', count: 16 } }],
+  ['123m 567m 345p 22s 678s', { problem: { id: 'missingWinTile' } }],
+  ['12m ?3m 567m 345p 22s 67s +8s', { id: 'uncertain' }],
+  ['122m 567m 345p 22s 67s +8s', { kind: 'corrections' }],
+  ['1111m 567m 345p 22s 67s +8s', { kind: 'quadOffer' }],
+  ['11m 567m 345p 22s 67s +8s', { kind: 'pairOffer' }],
+])('guides the scan %s with %j', (notation, expected) => {
+  expect(getDraftGuidance(createDraftFromScan(parseScan(notation), DEFAULT_RULES))).toMatchObject(
+    expected,
+  );
+});
+
+it('corrects an uncertain tile before it blames a rule setting', () => {
+  const draft = createDraftFromScan(parseScan('555m ?5m 78m 345p 22s 67s +8s'), DEFAULT_RULES);
+
+  expect(getDraftGuidance(draft).kind).toBe('corrections');
+});
