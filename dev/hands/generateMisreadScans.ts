@@ -3,7 +3,6 @@ import { findDraftProblems, type Draft } from '../../src/editor/draft';
 import { isKan } from '../../src/scoring/melds';
 import {
   compareTiles,
-  findTileIndexes,
   isHonorCode,
   listHandTiles,
   TILE_CODES,
@@ -35,7 +34,9 @@ function createMisreadScan(
   random: Random,
 ): MisreadScan {
   const tiles = listHandTiles({ ...hand, concealed: [...hand.concealed].sort(compareTiles) });
-  const misreadIndex = random.pickItem(findTileIndexes(tiles, tile => !isHonorCode(tile.code)));
+  const misreadIndex = tiles.indexOf(
+    random.pickItem(tiles.filter(tile => !isHonorCode(tile.code))),
+  );
   const trueCode = tiles[misreadIndex].code;
   const scannedCode = random.pickItem(listAdjacentCodes(trueCode));
   tiles[misreadIndex] = { code: scannedCode, red: false };

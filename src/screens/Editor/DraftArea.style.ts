@@ -6,6 +6,6 @@ export default StyleSheet.create({
   scrollView: { flex: 1 },
   content: { gap: spacing.sm, paddingTop: 0, paddingBottom: 0 },
   compactContent: { gap: spacing.xs },
-  indicators: { paddingVertical: spacing.sm },
+  indicators: { paddingVertical: 6 },
   compactIndicators: { paddingVertical: 3 },
 });

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
 
 export default StyleSheet.create({
-  content: { gap: 10, paddingTop: 0, paddingBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
 });

@@ -18,7 +18,8 @@ const TILE_WIDTH = 30;
 /** With more slots than this, they move below the title. */
 const MAX_INLINE_SLOT_COUNT = 2;
 /** The width of an indicator with its arrow, its dora and the gap after it, in tile widths. */
-const SLOT_WIDTH_RATIO = 2.4;
+const SLOT_WIDTH_RATIO = 2.58;
+const SLOT_GAP_RATIO = 0.45;
 
 interface IndicatorRowProps {
   draft: Draft;
@@ -89,7 +90,7 @@ export default function IndicatorRow({
           {t(`editor.${area}.caption`)}
         </AppText>
       </View>
-      <View style={[styles.slots, { gap: tileWidth / 4 }]}>
+      <View style={[styles.slots, isStacked && { gap: tileWidth * SLOT_GAP_RATIO }]}>
         {Array.from({ length: slotCount }, (_, index) => renderSlot(index))}
       </View>
     </View>

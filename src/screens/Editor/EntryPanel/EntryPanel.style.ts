@@ -6,8 +6,9 @@ export const PANEL_PADDING = spacing.sm;
 
 export default StyleSheet.create({
   panel: {
-    gap: spacing.sm,
+    gap: spacing.xs,
     padding: PANEL_PADDING,
+    paddingTop: spacing.xs,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.panel,

@@ -16,13 +16,12 @@ import { HAND_SIZE } from '../../../scoring/winShapes';
 import { useDraftStore } from '../../../store/StoresContext';
 import { colors } from '../../../styles/theme';
 import styles, { WIN_COLUMN_WIDTH } from './HandCard.style';
-import { calculateTileWidth, countEmptySlots } from './handCardLayout';
+import { calculateTileWidth, COMPACT_TILE_WIDTH, countEmptySlots } from './handCardLayout';
 import HandMeld from './HandMeld';
 import HandTile from './HandTile';
 import WinTileColumn from './WinTileColumn';
 
 const MAX_TILE_WIDTH = 46;
-const COMPACT_MAX_TILE_WIDTH = 30;
 /** Keeps pixel rounding from wrapping a row that fits exactly. */
 const ROUNDING_MARGIN = 2;
 
@@ -45,7 +44,7 @@ export default function HandCard({
   const tileWidth = calculateTileWidth(
     draft,
     cardContentWidth - WIN_COLUMN_WIDTH - ROUNDING_MARGIN,
-    isCompactHeight ? COMPACT_MAX_TILE_WIDTH : MAX_TILE_WIDTH,
+    isCompactHeight ? COMPACT_TILE_WIDTH : MAX_TILE_WIDTH,
   );
   const warnings = listTileWarnings(draft, problems);
   const appendSlot: Slot = { area: 'concealed', index: draft.concealed.length };

@@ -5,9 +5,10 @@ import {
 import type { Draft } from '../../../editor/draft';
 import { HAND_SIZE } from '../../../scoring/winShapes';
 
-const PREFERRED_ROW_COUNT = 2;
+/** The widest tile that is no higher than a touch target. */
+export const COMPACT_TILE_WIDTH = 30;
 /** Below this width a tile is hard to tap, so the hand takes another row instead. */
-const MIN_TILE_WIDTH = 27;
+const MIN_TILE_WIDTH = 25;
 
 /** The number of tiles, the winning tile aside, that the hand still lacks. */
 export function countEmptySlots({ concealed, melds }: Draft): number {
@@ -21,10 +22,14 @@ export function calculateTileWidth(draft: Draft, width: number, maxTileWidth: nu
     ...Array.from({ length: singleCount }, (_, index) => ({ tileIdx: [index] })),
     ...draft.melds.map(({ type, tiles }) => ({ tileIdx: [...tiles.keys()], meldType: type })),
   ];
-  const { tileWidth, rows } = calculateHandLayout(sets, {
+  const twoRowLayout = calculateHandLayout(sets, { width, maxTileWidth, preferredRowCount: 2 });
+  if (twoRowLayout.rows.length <= 2 && twoRowLayout.tileWidth >= MIN_TILE_WIDTH) {
+    return twoRowLayout.tileWidth;
+  }
+  const { tileWidth } = calculateHandLayout(sets, {
     width,
-    maxTileWidth,
-    preferredRowCount: PREFERRED_ROW_COUNT,
+    maxTileWidth: COMPACT_TILE_WIDTH,
+    preferredRowCount: 3,
   });
-  return rows.length > PREFERRED_ROW_COUNT ? MIN_TILE_WIDTH : Math.max(tileWidth, MIN_TILE_WIDTH);
+  return Math.max(tileWidth, MIN_TILE_WIDTH);
 }
