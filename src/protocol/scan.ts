@@ -13,8 +13,10 @@ const fractionSchema = z.number().min(0).max(1);
 export const tileZoneSchema = z.enum(['hand', 'draw', 'discard']);
 export type TileZone = z.infer<typeof tileZoneSchema>;
 
+export const tileSchema = z.object({ code: z.enum(TILE_CODES), red: z.boolean() });
+
 const recognizedTileSchema = z.object({
-  tile: z.object({ code: z.enum(TILE_CODES), red: z.boolean() }),
+  tile: tileSchema,
   confidence: fractionSchema,
   /** Fractions of the photo's size, measured from its top left corner. */
   box: z.object({ x: fractionSchema, y: fractionSchema, w: fractionSchema, h: fractionSchema }),

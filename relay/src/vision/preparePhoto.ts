@@ -43,7 +43,7 @@ function encodeJpeg(image: Sharp): Promise<Buffer> {
 
 async function renderImages(photo: Buffer): Promise<PreparedPhoto> {
   const { width, height } = await readValidatedSize(photo);
-  const halfWidth = Math.ceil(width * HALF_WIDTH_FRACTION);
+  const halfWidth = Math.round(width * HALF_WIDTH_FRACTION);
   const enlargeHalf = (left: number): Sharp =>
     decodePhoto(photo)
       .extract({ left, top: 0, width: halfWidth, height })

@@ -16,12 +16,12 @@ code
 - 1p to 9p are circles and 1s to 9s are bamboo. Count the circles or sticks of every tile in the enlarged halves, then compare their arrangement with the sheet. 1s is a bird.
 - 0m, 0p and 0s are red fives, whose whole design is red. A five that is only partly red is 5m, 5p or 5s.
 - E is 東, S is 南, W is 西, N is 北, G is 發 and R is 中.
-- Wh is the white dragon: a blank face or an empty frame. It is a tile, not a gap or a tile's back.
+- Wh is the white dragon: a blank face or an empty frame. It is a tile, not a gap or a tile's back. Adjacent ones look like one blank strip, so count them by its width.
 
 zone
 - "draw": a single tile set apart to the right of the row.
 - "discard": a single tile set apart above the row.
-- "hand": every other tile. If no tile is set apart, every tile is "hand".
+- "hand": every other tile, including a single tile just below or to the left of the row. If no tile is set apart, every tile is "hand".
 
 confidence
 - The probability, from 0 to 1, that the code is right. Lower it for blur, glare, a partly hidden tile or an uncertain count.
