@@ -4,7 +4,6 @@ import { SCAN_DEADLINE_MS } from '../../../src/protocol/http';
 import { MAX_PHOTO_SIDE_PIXELS } from '../../../src/protocol/scan';
 import type { Tile } from '../../../src/scoring/types';
 import { describeError } from '../describeError';
-import { preparePhoto } from '../vision/preparePhoto';
 import type { VisionAdapter } from '../vision/visionAdapter';
 import type { PhotoLabel } from './labels';
 import { compareTiles, type PhotoResult } from './metrics';
@@ -33,7 +32,8 @@ export async function evaluatePhoto(
   let tiles: Tile[] = [];
   let errorMessage: string | null = null;
   try {
-    const reading = await visionAdapter.readTiles(await preparePhoto(photo), signal);
+    const requestBody = await visionAdapter.prepareRequest(photo);
+    const reading = await visionAdapter.readTiles(requestBody, signal);
     tiles = reading.map(({ tile }) => tile);
   } catch (error) {
     errorMessage = describeError(error);

@@ -2,7 +2,6 @@ import { chargeScan, createQuota, type Quota } from '../../../src/protocol/quota
 import type { ScanResponse } from '../../../src/protocol/scan';
 import type { Device, QuotaRepository } from '../database/quotaRepository';
 import { RelayError } from '../RelayError';
-import { preparePhoto } from '../vision/preparePhoto';
 import type { VisionAdapter } from '../vision/visionAdapter';
 import type { ScanLimiter } from './scanLimiter';
 
@@ -31,10 +30,10 @@ export async function scanPhoto(
     throwQuotaExhausted(initialQuota);
   }
 
-  const preparedPhoto = await preparePhoto(photo);
+  const requestBody = await visionAdapter.prepareRequest(photo);
   signal.throwIfAborted();
   scanLimiter.recordVisionCall();
-  const tiles = await visionAdapter.readTiles(preparedPhoto, signal);
+  const tiles = await visionAdapter.readTiles(requestBody, signal);
   if (tiles.length === 0) {
     throw new RelayError('no_tiles_found', 'the vision service found no tiles in the photo');
   }

@@ -1,3 +1,4 @@
+import { PassThrough, type Readable } from 'node:stream';
 import axios, { type AxiosError } from 'axios';
 import { z } from 'zod';
 import type { VisionConfiguration } from '../configuration';
@@ -11,6 +12,18 @@ const choiceSchema = z.object({
   message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
 });
 const completionSchema = z.object({ choices: z.array(choiceSchema).min(1) });
+
+/** Serialized JSON that can be sent once. */
+export interface RequestBody {
+  stream: Readable;
+  byteLength: number;
+}
+
+/** axios retains an object or a Buffer until the response, whereas a stream empties as it is sent. */
+export function serializeRequest(request: object): RequestBody {
+  const bytes = Buffer.from(JSON.stringify(request));
+  return { stream: new PassThrough().end(bytes), byteLength: bytes.length };
+}
 
 /** The result has no `cause`: an AxiosError holds the photo and the API key. */
 function convertRequestError({ response, code }: AxiosError): RelayError {
@@ -33,20 +46,18 @@ function extractContent(responseBody: unknown): string {
   return message.content ?? '';
 }
 
-/**
- * Posts once and returns the text of the model's message. `requestBody` is serialized JSON in a
- * Buffer, which axios sends without copying it.
- */
+/** Posts once and returns the text of the model's message. */
 export async function requestCompletion(
   { VISION_BASE_URL, VISION_API_KEY }: VisionConfiguration,
-  requestBody: Buffer,
+  requestBody: RequestBody,
   signal: AbortSignal,
 ): Promise<string> {
   const response = await axios
-    .post<unknown>('chat/completions', requestBody, {
+    .post<unknown>('chat/completions', requestBody.stream, {
       baseURL: VISION_BASE_URL,
       headers: {
         'Content-Type': 'application/json',
+        'Content-Length': requestBody.byteLength,
         Authorization: VISION_API_KEY && `Bearer ${VISION_API_KEY}`,
       },
       // The photo and the key go to VISION_BASE_URL only.

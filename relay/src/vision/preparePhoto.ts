@@ -38,7 +38,8 @@ function decodePhoto(photo: Buffer): Sharp {
 }
 
 function encodeJpeg(image: Sharp): Promise<Buffer> {
-  return image.jpeg({ quality: JPEG_QUALITY }).toBuffer();
+  // Optimised Huffman coding buffers the whole uncompressed image to save about 3% of the output.
+  return image.jpeg({ quality: JPEG_QUALITY, optimiseCoding: false }).toBuffer();
 }
 
 async function renderImages(photo: Buffer): Promise<PreparedPhoto> {
@@ -47,7 +48,8 @@ async function renderImages(photo: Buffer): Promise<PreparedPhoto> {
   const enlargeHalf = (left: number): Sharp =>
     decodePhoto(photo)
       .extract({ left, top: 0, width: halfWidth, height })
-      .resize({ ...ENLARGED_HALF_BOUNDS, fit: 'inside' });
+      // Enlarging adds no detail, and the default kernel takes about 50% more CPU time.
+      .resize({ ...ENLARGED_HALF_BOUNDS, fit: 'inside', kernel: 'linear' });
 
   const [whole, leftHalf, rightHalf] = await Promise.all(
     [decodePhoto(photo), enlargeHalf(0), enlargeHalf(width - halfWidth)].map(encodeJpeg),

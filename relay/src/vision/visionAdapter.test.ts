@@ -4,14 +4,13 @@ import { sendCompletion } from '../../../dev/relay/fakeVisionService';
 import { SAMPLE_READING } from '../../../dev/relay/sampleReading';
 import { createJpeg } from '../../../dev/relay/testing/createJpeg';
 import { setUpVisionMock } from '../../../dev/relay/testing/visionMock';
-import { preparePhoto } from './preparePhoto';
 import { createVisionAdapter } from './visionAdapter';
 
 const vision = setUpVisionMock();
 
 async function readTiles(overrides = {}, signal = new AbortController().signal) {
   const adapter = await createVisionAdapter({ ...vision.getEnvironment(), ...overrides });
-  return adapter.readTiles(await preparePhoto(await createJpeg(400, 100)), signal);
+  return adapter.readTiles(await adapter.prepareRequest(await createJpeg(400, 100)), signal);
 }
 
 async function captureRequest(overrides) {
@@ -73,6 +72,10 @@ describe('the request', () => {
     const { body } = await captureRequest({ VISION_EXTRA_BODY: { store: false, model: 'other' } });
 
     expect(body).toMatchObject({ store: false, model: 'fake-model' });
+  });
+
+  it('declares its length, because some servers reject a chunked body', async () => {
+    expect((await captureRequest()).headers['content-length']).toMatch(/^\d+$/);
   });
 
   it('has VISION_API_KEY as a bearer token', async () => {

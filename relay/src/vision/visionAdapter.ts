@@ -1,7 +1,7 @@
 import type { RecognizedTile } from '../../../src/protocol/scan';
 import type { VisionConfiguration } from '../configuration';
-import { requestCompletion } from './chatCompletions';
-import type { PreparedPhoto } from './preparePhoto';
+import { requestCompletion, serializeRequest, type RequestBody } from './chatCompletions';
+import { preparePhoto } from './preparePhoto';
 import { createPrompt } from './prompt';
 import { parseReading, READING_JSON_SCHEMA } from './reading';
 import { renderReferenceSheet } from './referenceSheet';
@@ -12,8 +12,10 @@ const RESPONSE_FORMAT = {
 };
 
 export interface VisionAdapter {
+  /** Rejects when `photo` is not a JPEG within the protocol's limits. Makes no vision call. */
+  prepareRequest(photo: Buffer): Promise<RequestBody>;
   /** Rejects with `signal.reason` after an abort, and otherwise with a `vision_failed` error. */
-  readTiles(photo: PreparedPhoto, signal: AbortSignal): Promise<RecognizedTile[]>;
+  readTiles(requestBody: RequestBody, signal: AbortSignal): Promise<RecognizedTile[]>;
 }
 
 export async function createVisionAdapter(
@@ -21,19 +23,19 @@ export async function createVisionAdapter(
 ): Promise<VisionAdapter> {
   const referenceSheet = await renderReferenceSheet();
 
-  function serializeRequest(photo: PreparedPhoto): Buffer {
-    const request = {
-      response_format: RESPONSE_FORMAT,
-      ...configuration.VISION_EXTRA_BODY,
-      model: configuration.VISION_MODEL,
-      messages: [{ role: 'user', content: createPrompt(referenceSheet, photo) }],
-    };
-    return Buffer.from(JSON.stringify(request));
-  }
-
   return {
-    async readTiles(photo, signal) {
-      return parseReading(await requestCompletion(configuration, serializeRequest(photo), signal));
+    async prepareRequest(photo) {
+      const content = createPrompt(referenceSheet, await preparePhoto(photo));
+      return serializeRequest({
+        response_format: RESPONSE_FORMAT,
+        ...configuration.VISION_EXTRA_BODY,
+        model: configuration.VISION_MODEL,
+        messages: [{ role: 'user', content }],
+      });
+    },
+
+    async readTiles(requestBody, signal) {
+      return parseReading(await requestCompletion(configuration, requestBody, signal));
     },
   };
 }
