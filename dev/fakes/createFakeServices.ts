@@ -1,10 +1,32 @@
 import { version } from '../../package.json';
-import HouseBanner from '../../src/components/ads/HouseBanner/HouseBanner';
+import type { ConnectivityService } from '../../src/services/deviceServices';
 import type { Services } from '../../src/services/Services';
+import { createFakeAdProvider } from './createFakeAdProvider';
+import { createFakeCamera } from './createFakeCamera';
+import { createFakeRelay } from './createFakeRelay';
 import { createMemoryStorage } from './createMemoryStorage';
+import { createScenarioStore, type ScenarioStore } from './scenarioStore';
+
+/** Reports after every change of scenario, which makes the app refresh its quota. */
+function createFakeConnectivity(store: ScenarioStore): ConnectivityService {
+  return {
+    addListener(listener) {
+      const reportState = (): void => listener(store.getState().scenario.connection !== 'offline');
+      reportState();
+      return store.subscribe((state, previousState) => {
+        if (state.scenario !== previousState.scenario) {
+          reportState();
+        }
+      });
+    },
+  };
+}
 
 /** Services that need neither a phone, a browser nor a network. */
-export function createFakeServices(overrides: Partial<Services> = {}): Services {
+export function createFakeServices(
+  overrides: Partial<Services> = {},
+  scenarioStore: ScenarioStore = createScenarioStore(),
+): Services {
   return {
     storage: createMemoryStorage(),
     deviceInfo: {
@@ -13,21 +35,12 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       getAppVersion: () => version,
     },
     orientation: { setOrientationLock() {} },
-    connectivity: {
-      addListener(listener) {
-        listener(true);
-        return () => {};
-      },
-    },
+    connectivity: createFakeConnectivity(scenarioStore),
     haptics: { playHaptic() {} },
     keepAwake: { setKeepAwake() {} },
-    camera: {
-      getPermission: () => 'granted',
-      requestPermission: async () => 'granted',
-      async openSystemSettings() {},
-      Preview: () => null,
-    },
-    adProvider: { Banner: HouseBanner },
+    camera: createFakeCamera(scenarioStore),
+    adProvider: createFakeAdProvider(scenarioStore),
+    ...createFakeRelay(scenarioStore),
     ...overrides,
   };
 }

@@ -10,6 +10,8 @@ import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ToastHost from '../components/ui/ToastHost/ToastHost';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { useQuotaRefresh } from '../hooks/useQuotaRefresh';
 import type { OrientationLock } from '../services/deviceServices';
 import { useServices } from '../services/ServicesContext';
 import { colors } from '../styles/theme';
@@ -38,10 +40,15 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
   const navigationRef = useNavigationContainerRef<RouteParams>();
   const [orientationLock, setOrientationLock] = useState<OrientationLock>('portrait');
   const isFullScreen = orientationLock !== 'portrait';
+  const isForeground = useIsForeground();
+  useQuotaRefresh();
 
+  // A scan can finish and leave Camera in the background, where the system does not rotate the app.
   useEffect(() => {
-    orientation.setOrientationLock(orientationLock);
-  }, [orientation, orientationLock]);
+    if (isForeground) {
+      orientation.setOrientationLock(orientationLock);
+    }
+  }, [orientation, orientationLock, isForeground]);
 
   function updateOrientationLock(): void {
     const routeName = navigationRef.getCurrentRoute()?.name ?? 'Home';
@@ -72,6 +79,7 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
           onOpenLesson={lessonId => navigationRef.navigate('Lesson', { lessonId })}
         />
       </View>
+      <adProvider.RewardedAdHost />
     </NavigationContainer>
   );
 }

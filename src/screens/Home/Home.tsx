@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import ThreePlayerPill from '../../components/mahjong/ThreePlayerPill/ThreePlayerPill';
 import TileFan from '../../components/mahjong/TileFan/TileFan';
+import ScanCounter from '../../components/scan/ScanCounter/ScanCounter';
 import AppText from '../../components/ui/AppText/AppText';
 import FadeIn from '../../components/ui/FadeIn/FadeIn';
 import Glow from '../../components/ui/Glow/Glow';
@@ -16,7 +17,7 @@ import Screen from '../../components/ui/Screen/Screen';
 import ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { RouteProps } from '../../navigation/routes';
-import { useSettingsStore } from '../../store/StoresContext';
+import { useDraftStore, useSettingsStore } from '../../store/StoresContext';
 import { colors } from '../../styles/theme';
 import styles from './Home.style';
 import HomeMenuItem from './HomeMenuItem';
@@ -33,11 +34,22 @@ export default function Home({ navigation }: RouteProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const { isCompactHeight } = useScreenLayout();
   const players = useSettingsStore(state => state.rules.players);
+  const prepareManualEntry = useDraftStore(state => state.prepareManualEntry);
+
+  function openRoute(routeName: (typeof MENU_ITEMS)[number]['routeName']): void {
+    if (routeName === 'Editor') {
+      prepareManualEntry();
+    }
+    navigation.navigate(routeName);
+  }
 
   return (
     <Screen>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.statusRow}>{players === 3 && <ThreePlayerPill />}</View>
+        <View style={styles.statusRow}>
+          {players === 3 && <ThreePlayerPill />}
+          <ScanCounter />
+        </View>
         <View style={styles.column}>
           <FadeIn style={styles.brand}>
             <View>
@@ -66,7 +78,7 @@ export default function Home({ navigation }: RouteProps<'Home'>): ReactElement {
                   label={t(labelKey)}
                   icon={icon}
                   isMain={index === 0}
-                  onPress={() => navigation.navigate(routeName)}
+                  onPress={() => openRoute(routeName)}
                 />
               </FadeIn>
             ))}

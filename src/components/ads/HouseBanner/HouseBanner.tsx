@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LESSONS } from '../../../data/lessons';
 import { parseTile } from '../../../scoring/notation';
 import type { AdBannerProps } from '../../../services/Services';
 import { useLessonProgressStore } from '../../../store/StoresContext';
@@ -11,24 +12,16 @@ import AppPressable from '../../ui/AppPressable/AppPressable';
 import AppText from '../../ui/AppText/AppText';
 import styles from './HouseBanner.style';
 
-const PROMOTIONS = [
-  { lessonId: 'dora', tile: parseTile('0p') },
-  { lessonId: 'winningShape', tile: parseTile('1s') },
-  { lessonId: 'calls', tile: parseTile('R') },
-  { lessonId: 'rounds', tile: parseTile('E') },
-  { lessonId: 'scoring', tile: parseTile('1p') },
-] as const;
-
 /** Promotes the first lesson that the user has not completed. */
 export default function HouseBanner({ onOpenLesson }: AdBannerProps): ReactElement {
   const { t } = useTranslation();
   const completedLessonIds = useLessonProgressStore(state => state.completedLessonIds);
-  const { lessonId, tile } =
-    PROMOTIONS.find(promotion => !completedLessonIds.includes(promotion.lessonId)) ?? PROMOTIONS[0];
+  const { id: lessonId, emblemTile } =
+    LESSONS.find(lesson => !completedLessonIds.includes(lesson.id)) ?? LESSONS[0];
 
   return (
     <AppPressable style={styles.banner} onPress={() => onOpenLesson(lessonId)}>
-      <TileGraphic {...tile} width={25} />
+      <TileGraphic {...parseTile(emblemTile)} width={25} />
       <View style={styles.text}>
         <AppText variant="captionStrong" numberOfLines={1}>
           {t(`ads.banner.titles.${lessonId}`)}
