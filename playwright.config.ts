@@ -2,8 +2,12 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/findChromium';
 
+const VITE_OPTIONS = '--config dev/preview/vite.config.mts';
+
 const previewPort = process.env.PREVIEW_PORT ?? '5273';
 const baseURL = `http://localhost:${previewPort}`;
+// The preview proxies /v1 to this port, on which e2e/relay.spec.ts starts the relay.
+process.env.RELAY_PORT ??= '8887';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -20,5 +24,10 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: { command: 'npm run dev', url: baseURL, env: { PREVIEW_PORT: previewPort } },
+  webServer: {
+    command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+    url: baseURL,
+    env: { PREVIEW_PORT: previewPort },
+    timeout: 180_000,
+  },
 });

@@ -6,7 +6,7 @@ const hasPhoneFrame =
 const root = createRoot(document.getElementById('root')!);
 
 if (hasPhoneFrame) {
-  const { renderPhoneFrame } = await import('./frame/PhoneFrame');
+  const { renderPhoneFrame } = await import('./frame/renderPhoneFrame');
   renderPhoneFrame(root);
 } else {
   const { renderPreviewApp } = await import('./renderPreviewApp');
