@@ -138,11 +138,14 @@ function generateContext(
 }
 
 function generateInput(random: Random, rules: RuleSettings): ScoringInput {
-  const wall = createWall(random, rules);
-  const hand = drawHand(random, wall, rules);
-  return hand
-    ? { hand, context: generateContext(random, wall, hand, rules), rules }
-    : generateInput(random, rules);
+  const fullWall = createWall(random, rules);
+  while (true) {
+    const wall = [...fullWall];
+    const hand = drawHand(random, wall, rules);
+    if (hand) {
+      return { hand, context: generateContext(random, wall, hand, rules), rules };
+    }
+  }
 }
 
 /**

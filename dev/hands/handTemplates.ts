@@ -48,13 +48,22 @@ const THEMED_TEMPLATES: readonly ((random: Random) => HandTemplate)[] = [
     const codes = parseCodes(`123456789${random.pickItem(SUITS)}`);
     return createStandardTemplate(random, restrictToCodes([...codes, random.pickItem(WINDS)]));
   },
-  random => [parseCodes(`1112345678999${1 + random.nextInteger(9)}${random.pickItem(SUITS)}`)],
   random => random.shuffleItems(PAIRS).slice(0, 7),
-  random => [[...ORPHAN_CODES, random.pickItem(ORPHAN_CODES)]],
 ];
 
+/** Nine gates or thirteen orphans, as one group that is never called. */
+function createSingleGroupTemplate(random: Random): HandTemplate {
+  const nineGates = parseCodes(
+    `1112345678999${1 + random.nextInteger(9)}${random.pickItem(SUITS)}`,
+  );
+  return [random.nextBoolean() ? nineGates : [...ORPHAN_CODES, random.pickItem(ORPHAN_CODES)]];
+}
+
 export function createHandTemplate(random: Random): HandTemplate {
-  return random.nextBoolean(0.4)
+  if (random.nextBoolean(0.01)) {
+    return createSingleGroupTemplate(random);
+  }
+  return random.nextBoolean(0.5)
     ? random.pickItem(THEMED_TEMPLATES)(random)
     : createStandardTemplate(random, () => true);
 }

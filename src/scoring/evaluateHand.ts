@@ -9,6 +9,7 @@ import type { Decomposition, HandValue, ScoredDora, ScoredYaku } from './resultT
 import { createTileTable, type TileTable } from './tileTable';
 import type { ScoringInput } from './types';
 import { findYaku } from './yaku/findYaku';
+import { YAKUMAN_HAN } from './yaku/yakuDefinition';
 
 /** The score of one decomposition. Only `decomposition` and `dora` apply if `yaku` is empty. */
 export interface Evaluation {
@@ -21,39 +22,23 @@ export interface Evaluation {
   value: HandValue;
 }
 
-function evaluateDecomposition(
-  decomposition: Decomposition,
-  dora: ScoredDora[],
-  { hand, context, rules }: ScoringInput,
-): Evaluation {
-  const features = extractFeatures(decomposition, isOpenHand(hand), context.winType);
-  const { ordinaryYaku, yakuman } = findYaku(features, context, rules);
-  if (yakuman.length > 0) {
-    return {
-      decomposition,
-      yaku: yakuman,
-      dora: [],
-      han: sumHan(yakuman),
-      yakumanCount: yakuman.length,
-      fuCount: { fu: 0, unroundedFu: 0, fuItems: [] },
-      value: calculateYakumanValue(yakuman.length),
-    };
-  }
-  const han = sumHan(ordinaryYaku) + sumHan(dora);
-  const fuCount = calculateFu(features, context);
-  const value = calculateHandValue(han, fuCount.fu, rules);
-  return { decomposition, yaku: ordinaryYaku, dora, han, yakumanCount: 0, fuCount, value };
+const NO_FU: FuCount = { fu: 0, unroundedFu: 0, fuItems: [] };
+
+function evaluateYakuman(decomposition: Decomposition, yaku: ScoredYaku[]): Evaluation {
+  const yakumanCount = yaku.length;
+  const value = calculateYakumanValue(yakumanCount);
+  return { decomposition, yaku, dora: [], han: sumHan(yaku), yakumanCount, fuCount: NO_FU, value };
 }
 
-/** Positive when `first` is the better score. More basic points always mean a higher payment. */
-function compareEvaluations(first: Evaluation, second: Evaluation): number {
-  return (
+/** Basic points stand for the payment, which always rises with them. */
+function selectBetterEvaluation(first: Evaluation, second: Evaluation): Evaluation {
+  const difference =
     Math.sign(first.yaku.length) - Math.sign(second.yaku.length) ||
     first.value.basicPoints - second.value.basicPoints ||
     first.yakumanCount - second.yakumanCount ||
     first.han - second.han ||
-    first.fuCount.unroundedFu - second.fuCount.unroundedFu
-  );
+    first.fuCount.unroundedFu - second.fuCount.unroundedFu;
+  return difference >= 0 ? first : second;
 }
 
 /** Scores the best decomposition of validated `input`. Returns null without a winning shape. */
@@ -61,12 +46,23 @@ export function evaluateHand(
   input: ScoringInput,
   table: TileTable = createTileTable(input.hand, input.context),
 ): Evaluation | null {
-  const decompositions = decomposeHand(input.hand, table);
-  if (decompositions.length === 0) {
-    return null;
-  }
+  const { hand, context, rules } = input;
+  const isOpen = isOpenHand(hand);
   const dora = findDora(input, table);
-  return decompositions
-    .map(decomposition => evaluateDecomposition(decomposition, dora, input))
-    .reduce((best, evaluation) => (compareEvaluations(evaluation, best) > 0 ? evaluation : best));
+  const doraHan = sumHan(dora);
+
+  function evaluateDecomposition(decomposition: Decomposition): Evaluation {
+    const features = extractFeatures(decomposition, isOpen, context.winType);
+    const yaku = findYaku(features, context, rules);
+    if (yaku[0]?.han === YAKUMAN_HAN) {
+      return evaluateYakuman(decomposition, yaku);
+    }
+    const han = sumHan(yaku) + doraHan;
+    const fuCount = calculateFu(features, context);
+    const value = calculateHandValue(han, fuCount.fu, rules);
+    return { decomposition, yaku, dora, han, yakumanCount: 0, fuCount, value };
+  }
+
+  const evaluations = decomposeHand(hand, table).map(evaluateDecomposition);
+  return evaluations.length > 0 ? evaluations.reduce(selectBetterEvaluation) : null;
 }

@@ -9,6 +9,8 @@ import { isPinfu } from './yaku/sequenceYaku';
 const BASE_FU = 20;
 const SEVEN_PAIRS_FU = 25;
 const OPEN_MINIMUM_FU = 30;
+const NO_TILES: number[] = [];
+const BASE_ITEM: FuItem = { id: 'base', fu: BASE_FU, tileIdx: NO_TILES };
 
 export interface FuCount {
   fu: number;
@@ -36,7 +38,7 @@ function listStandardItems(features: HandFeatures, context: WinContext): FuItem[
   const { winType } = context;
   // The winning tile has the highest tile index of the hand.
   const winTileIdx = [Math.max(...winSet.tileIdx)];
-  const items: FuItem[] = [{ id: 'base', fu: BASE_FU, tileIdx: [] }];
+  const items: FuItem[] = [BASE_ITEM];
   if (winType === 'ron' && !isOpen) {
     items.push({ id: 'closedRon', fu: 10, tileIdx: winTileIdx });
   }
@@ -48,10 +50,12 @@ function listStandardItems(features: HandFeatures, context: WinContext): FuItem[
     items.push({ id: 'tsumo', fu: 2, tileIdx: winTileIdx });
   }
   triplets.forEach(set => items.push(createTripletItem(set, features)));
-  const { code, tileIdx } = pair;
-  listYakuhaiReasons(code, context).forEach(reason => {
-    items.push({ id: 'valuePair', fu: 2, tileIdx, code, reason });
-  });
+  if (features.hasHonors) {
+    const { code, tileIdx } = pair;
+    listYakuhaiReasons(code, context).forEach(reason => {
+      items.push({ id: 'valuePair', fu: 2, tileIdx, code, reason });
+    });
+  }
   if (wait === 'kanchan' || wait === 'penchan' || wait === 'tanki') {
     items.push({ id: 'wait', fu: 2, tileIdx: winSet.tileIdx, wait });
   }
@@ -68,12 +72,12 @@ export function calculateFu(features: HandFeatures, context: WinContext): FuCoun
   const fuItems = listStandardItems(features, context);
   const unroundedFu = fuItems.reduce((sum, item) => sum + item.fu, 0);
   if (features.isOpen && unroundedFu === BASE_FU) {
-    fuItems.push({ id: 'openMinimum', fu: OPEN_MINIMUM_FU - BASE_FU, tileIdx: [] });
+    fuItems.push({ id: 'openMinimum', fu: OPEN_MINIMUM_FU - BASE_FU, tileIdx: NO_TILES });
     return { fu: OPEN_MINIMUM_FU, unroundedFu, fuItems };
   }
   const fu = roundUp(unroundedFu, 10);
   if (fu > unroundedFu) {
-    fuItems.push({ id: 'rounding', fu: fu - unroundedFu, tileIdx: [], unroundedFu });
+    fuItems.push({ id: 'rounding', fu: fu - unroundedFu, tileIdx: NO_TILES, unroundedFu });
   }
   return { fu, unroundedFu, fuItems };
 }

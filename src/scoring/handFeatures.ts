@@ -38,18 +38,19 @@ export function extractFeatures(
   let simpleSetCount = 0;
   for (let index = 0; index < sets.length; index += 1) {
     const set = sets[index];
-    const tile = TILE_INFO[set.code];
-    if (tile.suit === null) {
+    const { kind } = set;
+    const { suit: setSuit, category, rank } = TILE_INFO[set.code];
+    if (setSuit === null) {
       hasHonors = true;
-    } else if (suit !== tile.suit) {
-      suit = suit === 'none' ? tile.suit : 'mixed';
+    } else if (setSuit !== suit) {
+      suit = suit === 'none' ? setSuit : 'mixed';
     }
-    if (tile.category === 'simple' && !(tile.rank === 7 && set.kind === 'sequence')) {
+    if (category === 'simple' && !(rank === 7 && kind === 'sequence')) {
       simpleSetCount += 1;
     }
-    if (set.kind === 'sequence') {
+    if (kind === 'sequence') {
       sequences.push(set);
-    } else if (set.kind === 'pair') {
+    } else if (kind === 'pair') {
       pair = set;
     } else {
       triplets.push(set);

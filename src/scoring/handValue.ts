@@ -1,6 +1,7 @@
 import type { HandValue, Limit } from './resultTypes';
 import type { RuleSettings } from './types';
 
+const MANGAN_HAN = 5;
 const MANGAN_BASIC_POINTS = 2000;
 const YAKUMAN_BASIC_POINTS = 8000;
 /** 4 han 30 fu and 3 han 60 fu. */
@@ -18,7 +19,7 @@ export const LIMIT_TIERS: readonly LimitTier[] = [
   { limit: 'sanbaiman', minHan: 11, basicPoints: 6000 },
   { limit: 'baiman', minHan: 8, basicPoints: 4000 },
   { limit: 'haneman', minHan: 6, basicPoints: 3000 },
-  { limit: 'mangan', minHan: 5, basicPoints: MANGAN_BASIC_POINTS },
+  { limit: 'mangan', minHan: MANGAN_HAN, basicPoints: MANGAN_BASIC_POINTS },
 ];
 
 /** For ordinary yaku and dora: 13 han or more are one counted yakuman. */
@@ -27,7 +28,7 @@ export function calculateHandValue(
   fu: number,
   { kiriageMangan }: Pick<RuleSettings, 'kiriageMangan'>,
 ): HandValue {
-  const tier = LIMIT_TIERS.find(({ minHan }) => han >= minHan);
+  const tier = han >= MANGAN_HAN && LIMIT_TIERS.find(({ minHan }) => han >= minHan);
   if (tier) {
     return { basicPoints: tier.basicPoints, limit: tier.limit, isKiriage: false };
   }

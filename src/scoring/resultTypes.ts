@@ -1,7 +1,8 @@
 import type { MeldType, RuleSettings, Tile, TileCode, WinContext, WinType } from './types';
 import type { YakuId } from './yaku/yakuIds';
 
-// Every type here is plain JSON. Each `tileIdx` lists indexes into `listHandTiles(hand)`.
+// Every type here is plain JSON. Results share equal parts, so copy a value before changing it.
+// Each `tileIdx` lists indexes into `listHandTiles(hand)`.
 
 export type WinShape = 'standard' | 'sevenPairs' | 'thirteenOrphans';
 

@@ -1,4 +1,3 @@
-import { roundUp } from './arithmetic';
 import type { EasierPayment, Sticks, StickValue } from './resultTypes';
 
 /** Highest first. */
@@ -14,20 +13,11 @@ export function splitIntoSticks(amount: number): Sticks {
   };
 }
 
-function countSticks(amount: number): number {
-  let count = 0;
-  let remainder = amount;
-  for (let index = 0; remainder > 0; index += 1) {
-    count += Math.floor(remainder / STICK_VALUES[index]);
-    remainder %= STICK_VALUES[index];
-  }
-  return count;
-}
-
 export function findEasierPayment(exactAmount: number): EasierPayment | null {
-  const amount = roundUp(exactAmount, 1000);
-  const change = amount - exactAmount;
-  const savesSticks =
-    change > 0 && countSticks(amount) + countSticks(change) < countSticks(exactAmount);
-  return savesSticks ? { amount, change } : null;
+  const change = 1000 - (exactAmount % 1000);
+  // Rounding up costs one more 1,000 stick, so it saves sticks with up to 400 of change. When it
+  // reaches a multiple of 5,000, one stick replaces four or five, which allows up to 600.
+  const amount = exactAmount + change;
+  const maxChange = amount % 5000 === 0 ? 600 : 400;
+  return change <= maxChange ? { amount, change } : null;
 }

@@ -2,7 +2,7 @@ import {
   COPIES_PER_TILE,
   createZeroCounts,
   listHandTiles,
-  TILE_CODES,
+  TILE_INFO,
   type TileCounts,
 } from './tiles';
 import type { Indicators, PartialHand, Tile } from './types';
@@ -16,13 +16,13 @@ export interface TileTable {
   /** The leading part of `ordinals` that belongs to the hand. */
   handOrdinals: number[];
   counts: TileCounts;
-  /** The indexes of the `tiles` whose `red` is not false. */
+  /** The counts of the concealed tiles and the winning tile alone. */
+  looseCounts: TileCounts;
+  /** The indexes of the red `tiles`. */
   redIndexes: number[];
 }
 
 export const NO_TILE = -1;
-
-const ORDINALS = new Map(TILE_CODES.map((code, ordinal) => [code, ordinal]));
 
 /** One copy too many is enough to report any larger `northCount`. */
 const NORTH_TILES = Array.from({ length: COPIES_PER_TILE + 1 }, (): Tile => ({
@@ -34,24 +34,33 @@ export function createTileTable(
   hand: PartialHand,
   { doraIndicators, uraIndicators }: Indicators,
 ): TileTable {
-  const handTiles = listHandTiles(hand);
-  const tiles = handTiles.concat(
-    doraIndicators,
-    uraIndicators,
-    NORTH_TILES.slice(0, hand.northCount),
-  );
+  const tiles = listHandTiles(hand);
+  const handTileCount = tiles.length;
+  tiles.push(...doraIndicators);
+  tiles.push(...uraIndicators);
+  if (hand.northCount > 0) {
+    tiles.push(...NORTH_TILES.slice(0, hand.northCount));
+  }
   const counts = createZeroCounts();
   const redIndexes: number[] = [];
   const ordinals = tiles.map((tile, index) => {
-    const ordinal = ORDINALS.get(tile?.code);
+    const ordinal = TILE_INFO[tile.code]?.ordinal;
     if (ordinal === undefined) {
       return NO_TILE;
     }
     counts[ordinal] += 1;
-    if (tile.red !== false) {
+    if (tile.red) {
       redIndexes.push(index);
     }
     return ordinal;
   });
-  return { tiles, ordinals, handOrdinals: ordinals.slice(0, handTiles.length), counts, redIndexes };
+  const looseCounts = counts.slice();
+  const winTileIndex = hand.winTile ? handTileCount - 1 : NO_TILE;
+  for (let index = hand.concealed.length; index < ordinals.length; index += 1) {
+    if (index !== winTileIndex) {
+      looseCounts[ordinals[index]] -= 1;
+    }
+  }
+  const handOrdinals = ordinals.slice(0, handTileCount);
+  return { tiles, ordinals, handOrdinals, counts, looseCounts, redIndexes };
 }

@@ -55,6 +55,8 @@ export function listOrdinals(predicate: (info: TileInfo) => boolean): number[] {
     .map(info => info.ordinal);
 }
 
+export const FIVE_ORDINALS: readonly number[] = listOrdinals(({ rank }) => rank === 5);
+
 export const COPIES_PER_TILE = 4;
 
 /** The number of tiles of each kind, indexed by ordinal. */

@@ -1,6 +1,6 @@
 import type { SetKind, WinShape } from './resultTypes';
-import { countTiles, listOrdinals, TILE_INFO, type TileCounts } from './tiles';
-import type { Hand } from './types';
+import { countTiles, listOrdinals, TILE_CODES, TILE_INFO, type TileCounts } from './tiles';
+import type { Hand, TileCode } from './types';
 
 /** A complete hand has this many tiles, counting a kan as three. */
 export const HAND_SIZE = 14;
@@ -8,6 +8,8 @@ export const HAND_SIZE = 14;
 /** A set whose tiles have no indexes yet. */
 export interface SetPattern {
   kind: Exclude<SetKind, 'kan'>;
+  /** The lowest tile. */
+  code: TileCode;
   ordinals: readonly number[];
 }
 
@@ -27,67 +29,71 @@ interface TilePatterns {
   sequence: SetPattern | null;
 }
 
+function createPattern(kind: SetPattern['kind'], ordinals: number[]): SetPattern {
+  return { kind, code: TILE_CODES[ordinals[0]], ordinals };
+}
+
 /** The sets of which each tile is the lowest, indexed by ordinal. */
 export const PATTERNS_BY_ORDINAL: readonly TilePatterns[] = Object.values(TILE_INFO).map(
   ({ ordinal, rank }) => ({
-    pair: { kind: 'pair', ordinals: [ordinal, ordinal] },
-    triplet: { kind: 'triplet', ordinals: [ordinal, ordinal, ordinal] },
+    pair: createPattern('pair', [ordinal, ordinal]),
+    triplet: createPattern('triplet', [ordinal, ordinal, ordinal]),
     sequence:
       rank !== null && rank <= 7
-        ? { kind: 'sequence', ordinals: [ordinal, ordinal + 1, ordinal + 2] }
+        ? createPattern('sequence', [ordinal, ordinal + 1, ordinal + 2])
         : null,
   }),
 );
+
+function removeCopies(counts: TileCounts, ordinal: number, copyCount: number): TileCounts {
+  const remainingCounts = counts.slice();
+  remainingCounts[ordinal] -= copyCount;
+  return remainingCounts;
+}
 
 /**
  * The copies of the lowest remaining tile form at most one triplet or the pair, and all the other
  * copies must start sequences. Trying those three cases finds each partition exactly once.
  */
-function findStandardPartitions(counts: TileCounts): Partition[] {
+function findStandardPartitions(handCounts: TileCounts): Partition[] {
   const partitions: Partition[] = [];
-  const sets: SetPattern[] = [];
 
-  function searchFrom(start: number, pair: SetPattern | null): void {
-    let ordinal = start;
-    while (counts[ordinal] === 0) {
-      ordinal += 1;
-    }
-    if (ordinal === counts.length) {
-      if (pair) {
-        partitions.push({ shape: 'standard', patterns: [...sets, pair] });
+  /** Mutates `counts` and `patterns`, so each branch gets its own copies. */
+  function searchFrom(
+    start: number,
+    counts: TileCounts,
+    patterns: SetPattern[],
+    pair?: SetPattern,
+  ): void {
+    const { length } = counts;
+    for (let ordinal = start; ordinal < length; ordinal += 1) {
+      const count = counts[ordinal];
+      if (count === 0) {
+        continue;
       }
-      return;
+      const tile = PATTERNS_BY_ORDINAL[ordinal];
+      if (count >= 3) {
+        searchFrom(ordinal, removeCopies(counts, ordinal, 3), [...patterns, tile.triplet], pair);
+      }
+      if (count >= 2 && !pair) {
+        searchFrom(ordinal, removeCopies(counts, ordinal, 2), patterns.slice(), tile.pair);
+      }
+      if (!tile.sequence || counts[ordinal + 1] < count || counts[ordinal + 2] < count) {
+        return;
+      }
+      counts[ordinal + 1] -= count;
+      counts[ordinal + 2] -= count;
+      for (let copyIndex = 0; copyIndex < count; copyIndex += 1) {
+        patterns.push(tile.sequence);
+      }
     }
-    const count = counts[ordinal];
-    if (count >= 3) {
-      sets.push(PATTERNS_BY_ORDINAL[ordinal].triplet);
-      takeSequences(ordinal, count - 3, pair);
-      sets.pop();
-    }
-    if (count >= 2 && !pair) {
-      takeSequences(ordinal, count - 2, PATTERNS_BY_ORDINAL[ordinal].pair);
-    }
-    takeSequences(ordinal, count, pair);
-  }
-
-  function takeSequences(ordinal: number, sequenceCount: number, pair: SetPattern | null): void {
-    if (sequenceCount === 0) {
-      searchFrom(ordinal + 1, pair);
-      return;
-    }
-    const { sequence } = PATTERNS_BY_ORDINAL[ordinal];
-    if (sequence && counts[ordinal + 1] > 0 && counts[ordinal + 2] > 0) {
-      counts[ordinal + 1] -= 1;
-      counts[ordinal + 2] -= 1;
-      sets.push(sequence);
-      takeSequences(ordinal, sequenceCount - 1, pair);
-      sets.pop();
-      counts[ordinal + 1] += 1;
-      counts[ordinal + 2] += 1;
+    if (pair) {
+      patterns.push(pair);
+      partitions.push({ shape: 'standard', patterns });
     }
   }
 
-  searchFrom(0, null);
+  searchFrom(0, handCounts.slice(), []);
   return partitions;
 }
 
@@ -109,13 +115,11 @@ function findThirteenOrphans(counts: TileCounts): Partition | null {
     return null;
   }
   const pairOrdinal = counts.indexOf(2);
-  return {
-    shape: 'thirteenOrphans',
-    patterns: [
-      { kind: 'orphans', ordinals: ORPHAN_ORDINALS.filter(ordinal => ordinal !== pairOrdinal) },
-      PATTERNS_BY_ORDINAL[pairOrdinal].pair,
-    ],
-  };
+  const orphans = createPattern(
+    'orphans',
+    ORPHAN_ORDINALS.filter(ordinal => ordinal !== pairOrdinal),
+  );
+  return { shape: 'thirteenOrphans', patterns: [orphans, PATTERNS_BY_ORDINAL[pairOrdinal].pair] };
 }
 
 /** `counts` holds the tiles outside the melds of a hand of `HAND_SIZE` tiles. */

@@ -47,13 +47,21 @@ function compareNearYaku(first: NearYaku, second: NearYaku): number {
 }
 
 function findNearYaku(input: ScoringInput, decomposition: Decomposition): NearYaku[] {
-  return CANDIDATE_SOURCES.flatMap(proposeCandidates =>
-    proposeCandidates(input, decomposition)
+  const nearYaku: NearYaku[] = [];
+  for (const proposeCandidates of CANDIDATE_SOURCES) {
+    const verifiedYaku = proposeCandidates(input, decomposition)
       .flatMap(candidate => verifyCandidate(input, candidate))
-      .sort(compareNearYaku),
-  )
-    .filter((nearYaku, index, all) => all.findIndex(({ id }) => id === nearYaku.id) === index)
-    .slice(0, MAX_NEAR_YAKU_COUNT);
+      .sort(compareNearYaku);
+    for (const yaku of verifiedYaku) {
+      if (!nearYaku.some(({ id }) => id === yaku.id)) {
+        nearYaku.push(yaku);
+      }
+      if (nearYaku.length === MAX_NEAR_YAKU_COUNT) {
+        return nearYaku;
+      }
+    }
+  }
+  return nearYaku;
 }
 
 function explainOpenHand(nearest: NearYaku, decomposition: Decomposition): NoYakuReason {

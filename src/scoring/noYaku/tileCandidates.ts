@@ -29,6 +29,9 @@ const PATTERN_YAKU: readonly YakuId[] = [
   'ittsu',
 ];
 
+/** Simples for tanyao and honors for chanta and honitsu; several, as the hand may hold some. */
+const SUBSTITUTE_PAIR_CODES: readonly TileCode[] = ['2p', '8p', '2s', '8s', '2m', '8m', ...WINDS];
+
 function createReplacement(tileIndex: number, code: TileCode): TileReplacement {
   return { tileIndex, tile: { code, red: false } };
 }
@@ -100,7 +103,7 @@ export function proposePinfuPair(
 
 export function proposeOtherPair(_input: ScoringInput, decomposition: Decomposition): Candidate[] {
   const { code, tileIdx } = getPair(decomposition);
-  return TILE_CODES.map(replacement => ({
+  return SUBSTITUTE_PAIR_CODES.map(replacement => ({
     yakuIds: ['tanyao', 'chanta', 'honitsu'],
     change: createChange(tileIdx, replacement),
     explanation: { cause: 'blockingTile', code, replacement },

@@ -3,7 +3,7 @@ import type { ScoringInput } from '../types';
 import { findContextProblems } from './contextProblems';
 import { findCompositionProblems } from './handProblems';
 import type { InputProblem } from './problemTypes';
-import { findMalformedTiles, findValueProblems } from './valueProblems';
+import { findMalformedTile, findValueProblems } from './valueProblems';
 
 interface Validation {
   /** Every problem except `noWinningShape`, which scoring detects when it decomposes. */
@@ -19,11 +19,12 @@ export function validateInput(input: ScoringInput): Validation {
   }
   const { hand, context, rules } = input;
   const table = createTileTable(hand, context);
-  const problems: InputProblem[] = findMalformedTiles(table);
-  if (problems.length === 0) {
-    problems.push(...findCompositionProblems(hand, context, rules, table));
-    problems.push(...findContextProblems(hand, context, rules));
+  const malformedTile = findMalformedTile(table);
+  if (malformedTile) {
+    return { problems: [malformedTile], table: null };
   }
+  const problems: InputProblem[] = findCompositionProblems(hand, context, rules, table);
+  problems.push(...findContextProblems(hand, context, rules));
   return { problems, table: problems.length === 0 ? table : null };
 }
 

@@ -1,9 +1,8 @@
-import { COPIES_PER_TILE, listOrdinals, listHandTiles, TILE_CODES } from '../tiles';
+import { COPIES_PER_TILE, FIVE_ORDINALS, listOrdinals, listHandTiles, TILE_CODES } from '../tiles';
 import { createTileTable, type TileTable } from '../tileTable';
 import type { Indicators, PartialHand, RuleSettings, Tile, TileCode } from '../types';
 import type { HandProblem, TileProblemId } from './problemTypes';
 
-const FIVE_ORDINALS = listOrdinals(({ rank }) => rank === 5);
 const FOUR_PLAYER_ORDINALS = listOrdinals(({ minPlayers }) => minPlayers === 4);
 
 /** Returns the tiles of the hand, the indicators and the extracted Norths. */
@@ -78,10 +77,12 @@ export function findTileProblems(
       reportProblem('tooManyRedFives', ordinal);
     }
   });
-  FIVE_ORDINALS.forEach(ordinal => {
-    if (counts[ordinal] === COPIES_PER_TILE && rules.redDora && !redOrdinals.includes(ordinal)) {
-      reportProblem('tooManyPlainFives', ordinal);
-    }
-  });
+  if (rules.redDora && counts.includes(COPIES_PER_TILE)) {
+    FIVE_ORDINALS.forEach(ordinal => {
+      if (counts[ordinal] === COPIES_PER_TILE && !redOrdinals.includes(ordinal)) {
+        reportProblem('tooManyPlainFives', ordinal);
+      }
+    });
+  }
   return problems;
 }

@@ -11,16 +11,12 @@ import { awardTripletYaku } from './tripletYaku';
 import { YAKUMAN_HAN, type AwardYaku } from './yakuDefinition';
 import { YAKU_HAN } from './yakuList';
 
-interface FoundYaku {
-  ordinaryYaku: ScoredYaku[];
-  yakuman: ScoredYaku[];
-}
-
+/** Returns the yakuman of one decomposition if it has any, otherwise its ordinary yaku. */
 export function findYaku(
   features: HandFeatures,
   context: WinContext,
   rules: RuleSettings,
-): FoundYaku {
+): ScoredYaku[] {
   const ordinaryYaku: ScoredYaku[] = [];
   const yakuman: ScoredYaku[] = [];
   const awardYaku: AwardYaku = (id, sets, reason) => {
@@ -38,5 +34,5 @@ export function findYaku(
   awardShapeYaku(awardYaku, features);
   awardTripletYaku(awardYaku, features);
   awardSuitYaku(awardYaku, features);
-  return { ordinaryYaku, yakuman };
+  return yakuman.length > 0 ? yakuman : ordinaryYaku;
 }

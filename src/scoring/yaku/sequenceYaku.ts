@@ -22,6 +22,9 @@ export function awardSequenceYaku(
   context: WinContext,
 ): void {
   const { sets, sequences } = features;
+  if (sequences.length < 2) {
+    return;
+  }
   if (isPinfu(features, context)) {
     awardYaku('pinfu', sets);
   }

@@ -1,0 +1,45 @@
+import { createContext, createRules } from '../../src/scoring/defaults';
+import { parseHand, parseTiles } from '../../src/scoring/notation';
+import type { NoYakuResult, ScoreResult, WinResult } from '../../src/scoring/resultTypes';
+import { scoreHand } from '../../src/scoring/scoreHand';
+import type { RuleSettings, WinContext } from '../../src/scoring/types';
+import type { YakuId } from '../../src/scoring/yaku/yakuIds';
+
+/** Overrides of the default context and rules. `dora` and `ura` are indicators in tile notation. */
+interface Situation extends Partial<WinContext> {
+  dora?: string;
+  ura?: string;
+  northCount?: number;
+  rules?: Partial<RuleSettings>;
+}
+
+export function scoreNotation(
+  notation: string,
+  { dora = '', ura = '', northCount, rules, ...context }: Situation = {},
+): ScoreResult {
+  return scoreHand(
+    parseHand(notation, northCount),
+    createContext({ doraIndicators: parseTiles(dora), uraIndicators: parseTiles(ura), ...context }),
+    createRules(rules),
+  );
+}
+
+export function scoreWin(notation: string, situation?: Situation): WinResult {
+  const result = scoreNotation(notation, situation);
+  if (!result.valid) {
+    throw new Error(`notation "${notation}" has no yaku; expected a win`);
+  }
+  return result;
+}
+
+export function scoreNoYaku(notation: string, situation?: Situation): NoYakuResult {
+  const result = scoreNotation(notation, situation);
+  if (result.valid) {
+    throw new Error(`notation "${notation}" has ${result.yaku[0].id}; expected no yaku`);
+  }
+  return result;
+}
+
+export function listYakuIds(result: ScoreResult): YakuId[] {
+  return result.valid ? result.yaku.map(yaku => yaku.id) : [];
+}
