@@ -121,6 +121,7 @@ function generateContext(
     honba: random.nextInteger(3),
     riichiSticks: random.nextInteger(3),
     doraIndicators: wall.splice(0, indicatorCount),
+    uraIndicators: wall.splice(0, indicatorCount),
   });
   for (const [situation, probability] of SITUATIONS) {
     const candidate = { ...context, ...situation };
@@ -131,10 +132,7 @@ function generateContext(
       context = candidate;
     }
   }
-  return {
-    ...context,
-    uraIndicators: context.riichi === 'none' ? [] : wall.splice(0, indicatorCount),
-  };
+  return context.riichi === 'none' ? { ...context, uraIndicators: [] } : context;
 }
 
 function generateInput(random: Random, rules: RuleSettings): ScoringInput {

@@ -87,7 +87,7 @@ describe('the position of the winning tile', () => {
     expect(scoreWin(TWO_SIDED_OR_EDGE, { riichi: 'riichi' }).wait).toBe('ryanmen');
   });
 
-  it('is the one with a yaku, although the other has more fu on the same dora', () => {
+  it('is one with a yaku, even when dora and fu alone favor another', () => {
     expect(scoreWin(TWO_SIDED_OR_EDGE, { dora: '4p' })).toMatchObject({ han: 4, fu: 30 });
   });
 

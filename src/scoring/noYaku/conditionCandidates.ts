@@ -1,9 +1,9 @@
 import { listSetTileIndexes } from '../handFeatures';
-import { isCalledMeld, isOpenHand } from '../melds';
+import { isCalledMeld } from '../melds';
 import type { Decomposition } from '../resultTypes';
 import { listHandTiles } from '../tiles';
 import type { ScoringInput } from '../types';
-import { YAKU_IDS } from '../yaku/yakuIds';
+import { YAKU_IDS, type YakuId } from '../yaku/yakuIds';
 import { YAKU_HAN } from '../yaku/yakuList';
 import type { Candidate } from './candidate';
 
@@ -37,15 +37,25 @@ export function proposeRiichi(): Candidate[] {
   ];
 }
 
-export function proposeTsumo({ hand }: ScoringInput): Candidate[] {
-  return [
-    {
-      yakuIds: [isOpenHand(hand) ? 'sanankou' : 'menzenTsumo'],
-      change: { context: { winType: 'tsumo' } },
-      explanation: { cause: 'notSelfDrawn' },
-      tileIdx: [listHandTiles(hand).length - 1],
-    },
-  ];
+function createTsumoCandidate(yakuId: YakuId, tileIdx: number[]): Candidate {
+  return {
+    yakuIds: [yakuId],
+    change: { context: { winType: 'tsumo' } },
+    explanation: { cause: 'notSelfDrawn' },
+    tileIdx,
+  };
+}
+
+export function proposeMenzenTsumo({ hand }: ScoringInput): Candidate[] {
+  return [createTsumoCandidate('menzenTsumo', [listHandTiles(hand).length - 1])];
+}
+
+/** Tsumo keeps the triplet that ron completed concealed. */
+export function proposeSanankouTsumo(
+  _input: ScoringInput,
+  { sets, winSetIndex }: Decomposition,
+): Candidate[] {
+  return [createTsumoCandidate('sanankou', sets[winSetIndex].tileIdx)];
 }
 
 export function proposeClosedHand(_input: ScoringInput, decomposition: Decomposition): Candidate[] {
