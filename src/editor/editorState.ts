@@ -29,11 +29,11 @@ export interface EditorState {
   cursor: Cursor;
 }
 
-export function getActiveSlot({ draft, cursor }: EditorState): Slot | null {
+export function getActiveSlot({ draft, cursor }: EditorState, rules: RuleSettings): Slot | null {
   if (cursor.kind === 'selection') {
     return cursor.slot;
   }
-  return cursor.kind === 'automatic' ? findNextSlot(draft) : null;
+  return cursor.kind === 'automatic' ? findNextSlot(draft, rules) : null;
 }
 
 /** Returns the slot that Remove empties: the selection, or else the latest entry. */
@@ -71,13 +71,26 @@ function enterCall(
   return { draft: editedDraft, cursor: { kind: 'automatic', addedMeldIndex } };
 }
 
+/** Returns a predicate that is true for the tiles that `enterTile` accepts. */
+export function createAvailabilityCheck(
+  state: EditorState,
+  rules: RuleSettings,
+): (tile: Tile) => boolean {
+  const { draft, cursor } = state;
+  if (cursor.kind === 'call') {
+    return tile => addCall(draft, cursor.callType, tile, rules) !== null;
+  }
+  const slot = getActiveSlot(state, rules);
+  return tile => slot !== null && canPutTile(draft, slot, tile, rules);
+}
+
 /** Applies a palette tap. Returns null if `tile` is unavailable. */
 export function enterTile(state: EditorState, tile: Tile, rules: RuleSettings): EditorState | null {
   const { draft, cursor } = state;
   if (cursor.kind === 'call') {
     return enterCall(draft, cursor.callType, tile, rules);
   }
-  const slot = getActiveSlot(state);
+  const slot = getActiveSlot(state, rules);
   if (!slot || !canPutTile(draft, slot, tile, rules)) {
     return null;
   }

@@ -36,7 +36,7 @@ export type Guidance =
 
 /** Returns the tiles to highlight in the palette: the waits, while the winning tile is entered. */
 export function findActiveWaits(state: EditorState, rules: RuleSettings): TileCode[] {
-  return getActiveSlot(state)?.area === 'winTile' ? findWaits(state.draft, rules) : [];
+  return getActiveSlot(state, rules)?.area === 'winTile' ? findWaits(state.draft, rules) : [];
 }
 
 function getEmptySlotHint(draft: Draft, { area, index }: Slot, rules: RuleSettings): HintId {
@@ -133,7 +133,7 @@ function getProgressHint(state: EditorState, isComplete: boolean, rules: RuleSet
   if (isComplete && listHandTiles(state.draft).some(isUncertainTile)) {
     return 'uncertain';
   }
-  const slot = getActiveSlot(state);
+  const slot = getActiveSlot(state, rules);
   return slot ? getEmptySlotHint(state.draft, slot, rules) : 'ready';
 }
 

@@ -1,6 +1,6 @@
-import type { Indicators } from '../scoring/types';
+import type { Indicators, RuleSettings } from '../scoring/types';
 import { HAND_SIZE, hasWaitingSize } from '../scoring/winShapes';
-import { countDoraSlots, getHandSize, type Draft } from './draft';
+import { countDoraSlots, findDraftProblems, getHandSize, type Draft } from './draft';
 
 export type IndicatorArea = keyof Indicators;
 export type SlotArea = 'concealed' | 'melds' | 'winTile' | IndicatorArea;
@@ -45,16 +45,15 @@ export function findEmptyIndicatorSlot(draft: Draft): Slot<IndicatorArea> | null
   return findEmptyDoraSlot(draft) ?? (hasEmptyUraSlot ? { area: 'uraIndicators', index } : null);
 }
 
-/** Input advances from the hand to the winning tile to the dora indicators. */
-export function findNextSlot(draft: Draft): Slot | null {
+/** Input advances from the hand to the winning tile and, once the hand is valid, to the dora. */
+export function findNextSlot(draft: Draft, rules: RuleSettings): Slot | null {
   if (!draft.winTile && hasWaitingSize(draft)) {
     return WIN_TILE_SLOT;
   }
-  const handSize = getHandSize(draft);
-  if (handSize < HAND_SIZE) {
+  if (getHandSize(draft) < HAND_SIZE) {
     return { area: 'concealed', index: draft.concealed.length };
   }
-  return draft.winTile && handSize === HAND_SIZE ? findEmptyDoraSlot(draft) : null;
+  return findDraftProblems(draft, rules).length === 0 ? findEmptyDoraSlot(draft) : null;
 }
 
 /** Returns the slot that Remove empties when nothing is selected. */

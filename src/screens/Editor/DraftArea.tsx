@@ -15,20 +15,19 @@ export default function DraftArea(props: HandCardProps): ReactElement {
   const { draft, activeSlot, problems } = props;
   const { isCompactHeight } = useScreenLayout();
   const isMotionReduced = useReducedMotion();
-  const hasSelection = useDraftStore(state => state.cursor.kind === 'selection');
   const toggleSelection = useDraftStore(state => state.toggleSelection);
   const scrollViewRef = useRef<ScrollView>(null);
 
   const isIndicatorActive =
     activeSlot?.area === 'doraIndicators' || activeSlot?.area === 'uraIndicators';
-  const showsIndicators = isIndicatorActive && (hasSelection || problems.length === 0);
+  const isHandActive = activeSlot !== null || problems.length > 0;
   const scrollToActiveSlot = useCallback(() => {
-    if (showsIndicators) {
+    if (isIndicatorActive) {
       scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
-    } else {
+    } else if (isHandActive) {
       scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
     }
-  }, [showsIndicators, isMotionReduced]);
+  }, [isIndicatorActive, isHandActive, isMotionReduced]);
   useEffect(scrollToActiveSlot, [scrollToActiveSlot]);
 
   return (
@@ -36,7 +35,7 @@ export default function DraftArea(props: HandCardProps): ReactElement {
       ref={scrollViewRef}
       style={styles.scrollView}
       contentContainerStyle={[styles.content, isCompactHeight && styles.compactContent]}
-      onLayout={() => showsIndicators && scrollToActiveSlot()}
+      onLayout={() => isIndicatorActive && scrollToActiveSlot()}
       onContentSizeChange={scrollToActiveSlot}
     >
       <HandCard {...props} />

@@ -58,7 +58,7 @@ export default function Editor({ navigation }: RouteProps<'Editor'>): ReactEleme
       />
       <DraftArea
         draft={draft}
-        activeSlot={getActiveSlot(editorState)}
+        activeSlot={getActiveSlot(editorState, rules)}
         problems={problems}
         onChooseWinTile={openWinTileSheet}
       />

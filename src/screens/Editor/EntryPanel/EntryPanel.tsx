@@ -3,7 +3,11 @@ import { View } from 'react-native';
 
 import type { PaletteKeyState } from '../../../components/mahjong/TilePalette/PaletteKey';
 import TilePalette from '../../../components/mahjong/TilePalette/TilePalette';
-import { enterTile, getRemovableSlot, type EditorState } from '../../../editor/editorState';
+import {
+  createAvailabilityCheck,
+  getRemovableSlot,
+  type EditorState,
+} from '../../../editor/editorState';
 import { findActiveWaits } from '../../../editor/guidance';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import type { Tile } from '../../../scoring/types';
@@ -29,13 +33,14 @@ export default function EntryPanel({
 }: EntryPanelProps): ReactElement {
   const { contentWidth, isCompactHeight } = useScreenLayout();
   const rules = useSettingsStore(state => state.rules);
-  const onPressTile = useDraftStore(state => state.enterTile);
+  const enterTile = useDraftStore(state => state.enterTile);
   const clearSlot = useDraftStore(state => state.clearSlot);
   const removableSlot = getRemovableSlot(editorState);
+  const isAvailable = createAvailabilityCheck(editorState, rules);
   const waits = findActiveWaits(editorState, rules);
 
   function getKeyState(tile: Tile): PaletteKeyState {
-    if (!enterTile(editorState, tile, rules)) {
+    if (!isAvailable(tile)) {
       return 'disabled';
     }
     if (waits.length === 0) {
@@ -50,7 +55,7 @@ export default function EntryPanel({
       <TilePalette
         width={contentWidth + 2 * (sizes.screenPadding - PANEL_PADDING)}
         getKeyState={getKeyState}
-        onPressTile={onPressTile}
+        onPressTile={enterTile}
         onRemove={removableSlot && (() => clearSlot(removableSlot))}
       />
       <View style={styles.footer}>
