@@ -57,7 +57,7 @@ export default function TableScore({
       <TableText role="heading" variant="heading" size={layout.label}>
         {formatHandValue(result, t)}
       </TableText>
-      <View>
+      <View style={styles.total}>
         <Glow width={layout.contentWidth} height={1.5 * layout.total.lineHeight} />
         <TableText variant="score" color={colors.accent} size={layout.total}>
           {totalText}

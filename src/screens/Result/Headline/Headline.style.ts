@@ -5,7 +5,8 @@ import { sizes, spacing } from '../../../styles/theme';
 export default StyleSheet.create({
   headline: { paddingTop: 2 },
   pill: { alignSelf: 'center', marginBottom: spacing.sm },
-  score: { marginBottom: -spacing.md },
+  // The glow and the confetti stay behind the text above the score.
+  score: { zIndex: -1, marginBottom: -spacing.md },
   situation: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

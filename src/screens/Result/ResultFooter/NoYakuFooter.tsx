@@ -29,7 +29,7 @@ export default function NoYakuFooter({ actions }: NoYakuFooterProps): ReactEleme
         variant="secondary"
         isCompact
         label={t('result.actions.editHand')}
-        style={styles.secondary}
+        style={styles.edit}
         onPress={actions.editHand}
       />
     </>

@@ -4,5 +4,6 @@ import { spacing } from '../../../styles/theme';
 
 export default StyleSheet.create({
   main: { flex: 1, paddingHorizontal: spacing.sm },
-  secondary: { minWidth: 70 },
+  save: { minWidth: 70, paddingHorizontal: spacing.sm },
+  edit: { minWidth: 94, paddingHorizontal: spacing.sm },
 });

@@ -22,7 +22,7 @@ export default function SaveButton({ params, result }: SaveButtonProps): ReactEl
       isCompact
       label={t(status === 'saved' ? 'result.actions.saved' : 'result.actions.save')}
       disabled={status !== 'unsaved'}
-      style={styles.secondary}
+      style={styles.save}
       onPress={saveScore}
     />
   );

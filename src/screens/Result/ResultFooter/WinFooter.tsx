@@ -30,7 +30,7 @@ function WinFooter({ params, result, actions }: WinFooterProps): ReactElement {
     return (
       <>
         <Button label={t('common.gotIt')} style={styles.main} onPress={navigation.goBack} />
-        <Button {...showTableProps} variant="secondary" isCompact style={styles.secondary} />
+        <Button {...showTableProps} variant="secondary" isCompact />
       </>
     );
   }
@@ -42,7 +42,7 @@ function WinFooter({ params, result, actions }: WinFooterProps): ReactElement {
         variant="secondary"
         isCompact
         label={t('result.actions.editHand')}
-        style={styles.secondary}
+        style={styles.edit}
         onPress={actions.editHand}
       />
     </>
