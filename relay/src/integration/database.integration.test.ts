@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setUpRelayFixture, waitUntil } from '../../../dev/relay/testing/relayFixture';
+import { getDatabaseUrl } from '../../../dev/relay/testing/temporaryDatabase';
 import { createTestClient } from '../../../dev/relay/testing/testClient';
+import { createPool, runTransaction } from '../database/pool';
 
 const fixture = setUpRelayFixture();
 
@@ -31,6 +33,19 @@ it('survives the loss of a connection during a charge, which is rolled back', as
 
   expect((await scan).status).toBe(503);
   expect(await client.getQuota()).toMatchObject({ used: 0 });
+});
+
+it('survives the loss of a connection between two statements of a transaction', async () => {
+  const logger = { warn: jest.fn() };
+  const pool = createPool(getDatabaseUrl(), logger);
+
+  const transaction = runTransaction(pool, async client => {
+    const { rows } = await client.query('SELECT pg_backend_pid() AS pid');
+    await fixture.runQuery('SELECT pg_terminate_backend($1)', [rows[0].pid]);
+    await waitUntil(() => logger.warn.mock.calls.length > 0);
+  }).finally(() => pool.end());
+
+  await expect(transaction).rejects.toMatchObject({ code: 'database_unavailable' });
 });
 
 it('does not apply a charge after its statement timed out', async () => {
