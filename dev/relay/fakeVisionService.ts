@@ -7,7 +7,7 @@ import type { RecognizedTile } from '../../src/protocol/scan';
 import { formatTile } from '../../src/scoring/notation';
 import { SAMPLE_READING } from './sampleReading';
 
-export interface VisionRequest {
+interface VisionRequest {
   headers: IncomingHttpHeaders;
   body: Buffer;
 }

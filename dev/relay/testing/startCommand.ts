@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 
 const RELAY_DIRECTORY = path.join(__dirname, '../../../relay');
 
-export interface Command {
+interface Command {
   child: ChildProcessWithoutNullStreams;
   result: Promise<{ exitCode: number | null; stdout: string; stderr: string }>;
 }

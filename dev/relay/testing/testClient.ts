@@ -4,7 +4,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Quota } from '../../../src/protocol/quota';
 import { createJpeg } from './createJpeg';
 
-export interface TestClient {
+interface TestClient {
   deviceId: string;
   sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse>;
   getQuota(): Promise<Quota>;
