@@ -14,6 +14,7 @@ export interface HandFeatures {
   sequences: HandSet[];
   triplets: HandSet[];
   concealedTriplets: HandSet[];
+  honorTriplets: HandSet[];
   /** The suit that all suited tiles share. */
   suit: Suit | 'none' | 'mixed';
   hasHonors: boolean;
@@ -31,6 +32,7 @@ export function extractFeatures(
   const sequences: HandSet[] = [];
   const triplets: HandSet[] = [];
   const concealedTriplets: HandSet[] = [];
+  const honorTriplets: HandSet[] = [];
   let pair = winSet;
   // The loop reads the lowest tile of a set, which stands for the others except in this shape.
   let hasHonors = shape === 'thirteenOrphans';
@@ -54,6 +56,9 @@ export function extractFeatures(
       pair = set;
     } else {
       triplets.push(set);
+      if (setSuit === null) {
+        honorTriplets.push(set);
+      }
       if (set.meldType === 'kan_closed' || (set.meldType === null && set !== ronSet)) {
         concealedTriplets.push(set);
       }
@@ -69,6 +74,7 @@ export function extractFeatures(
     sequences,
     triplets,
     concealedTriplets,
+    honorTriplets,
     suit,
     hasHonors,
     simpleSetCount,

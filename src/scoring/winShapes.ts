@@ -72,6 +72,11 @@ function findStandardPartitions(handCounts: TileCounts): Partition[] {
         continue;
       }
       const tile = PATTERNS_BY_ORDINAL[ordinal];
+      if (count === 3 && (!tile.sequence || counts[ordinal + 1] === 0)) {
+        // Three copies that start no sequence can only be a triplet, so no branch is needed.
+        patterns.push(tile.triplet);
+        continue;
+      }
       if (count >= 3) {
         searchFrom(ordinal, removeCopies(counts, ordinal, 3), [...patterns, tile.triplet], pair);
       }

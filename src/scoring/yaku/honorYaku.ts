@@ -23,9 +23,9 @@ export function listYakuhaiReasons(code: TileCode, context: WinContext): Yakuhai
   return reasons;
 }
 
-function awardHonorCombination(awardYaku: AwardYaku, { triplets, pair }: HandFeatures): void {
-  const dragons = triplets.filter(set => TILE_INFO[set.code].category === 'dragon');
-  const winds = triplets.filter(set => TILE_INFO[set.code].category === 'wind');
+function awardHonorCombination(awardYaku: AwardYaku, { honorTriplets, pair }: HandFeatures): void {
+  const dragons = honorTriplets.filter(set => TILE_INFO[set.code].category === 'dragon');
+  const winds = honorTriplets.filter(set => TILE_INFO[set.code].category === 'wind');
   const pairCategory = TILE_INFO[pair.code].category;
   if (dragons.length === 2 && pairCategory === 'dragon') {
     awardYaku('shousangen', [...dragons, pair]);
@@ -46,14 +46,12 @@ export function awardHonorYaku(
   features: HandFeatures,
   context: WinContext,
 ): void {
-  if (!features.hasHonors) {
-    return;
-  }
-  features.triplets.forEach(triplet => {
+  const { honorTriplets } = features;
+  honorTriplets.forEach(triplet => {
     const reasons = listYakuhaiReasons(triplet.code, context);
     reasons.forEach(reason => awardYaku('yakuhai', [triplet], reason));
   });
-  if (features.triplets.length >= 2) {
+  if (honorTriplets.length >= 2) {
     awardHonorCombination(awardYaku, features);
   }
 }
