@@ -10,5 +10,7 @@ if (hasPhoneFrame) {
   renderPhoneFrame(root);
 } else {
   const { renderPreviewApp } = await import('./renderPreviewApp');
-  await renderPreviewApp(root);
+  await renderPreviewApp(root).catch(error =>
+    root.render(`The preview cannot start; check its query parameters. ${error}`),
+  );
 }

@@ -44,7 +44,10 @@ export default function PhoneFrame({
 
   return (
     <main ref={stageRef} className="stage">
-      <div className={isLandscape ? 'phone landscape' : 'phone'} style={{ ...screenSize, scale }}>
+      <div
+        className={isLandscape ? 'phone landscape' : 'phone'}
+        style={{ ...screenSize, transform: `scale(${scale})` }}
+      >
         {hasSystemBars && (
           <div className="status-bar" aria-hidden>
             <span>9:41</span>

@@ -36,7 +36,7 @@ export const CONTROL_GROUPS: ControlGroups = {
   },
   camera: {
     title: 'Camera',
-    labels: { allowed: 'Allowed', asking: 'Asking', denied: 'Denied', missing: 'No camera' },
+    labels: { allowed: 'Allowed', asking: 'Not asked yet', denied: 'Denied', missing: 'No camera' },
   },
   quota: {
     title: "Set today's quota",

@@ -1,0 +1,66 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Modal, type AppStateStatus } from 'react-native';
+
+import type { Services } from '../../src/services/Services';
+import { createFakeServices } from '../fakes/createFakeServices';
+import type { ScenarioChanges } from '../fakes/scenario';
+import { createScenarioStore } from '../fakes/scenarioStore';
+import { renderApp } from './renderApp';
+
+const CLOSE_ANIMATION_MS = 200;
+
+interface RenderedScenario {
+  services: Services;
+  changeScenario(changes: ScenarioChanges): Promise<void>;
+}
+
+/** Needs Jest's fake timers, as every step of this module does. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(0);
+}
+
+/** Reports the end of a modal's dismissal, as iOS does and Jest's Modal mock does not. */
+export async function finishDismissal(): Promise<void> {
+  await advanceTime(CLOSE_ANIMATION_MS);
+  const hiddenModals = screen.UNSAFE_getAllByType(Modal).filter(modal => !modal.props.visible);
+  act(() => hiddenModals.forEach(modal => modal.props.onDismiss?.()));
+  await advanceTime(0);
+}
+
+export async function setAppState(status: AppStateStatus): Promise<void> {
+  AppState.currentState = status;
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener(status)));
+  await advanceTime(0);
+}
+
+/** Renders Home on fakes that follow `initialChanges`. */
+export async function renderScenario(
+  initialChanges: ScenarioChanges = {},
+  overrides: Partial<Services> = {},
+): Promise<RenderedScenario> {
+  const scenarioStore = createScenarioStore();
+  const services = await renderApp({ services: createFakeServices(overrides, scenarioStore) });
+
+  async function changeScenario(changes: ScenarioChanges): Promise<void> {
+    act(() => scenarioStore.getState().changeScenario(changes));
+    await advanceTime(0);
+  }
+
+  await changeScenario(initialChanges);
+  return { services, changeScenario };
+}
+
+export async function renderCamera(
+  initialChanges?: ScenarioChanges,
+  overrides?: Partial<Services>,
+): Promise<RenderedScenario> {
+  const renderedScenario = await renderScenario(initialChanges, overrides);
+  await pressButton('Scan hand');
+  return renderedScenario;
+}
