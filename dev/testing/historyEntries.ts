@@ -1,10 +1,27 @@
+import { createContext, createRules } from '../../src/scoring/defaults';
+import { parseHand } from '../../src/scoring/notation';
+import type { WinResult } from '../../src/scoring/resultTypes';
 import { scoreHand } from '../../src/scoring/scoreHand';
+import type { WinContext } from '../../src/scoring/types';
 import type { KeyValueStorage } from '../../src/services/deviceServices';
-import { createEntry, type HistoryEntry } from '../../src/store/history/historyEntry';
+import {
+  createEntry,
+  type HistoryEntry,
+  type ScoredDraft,
+} from '../../src/store/history/historyEntry';
 import { createHistoryRepository } from '../../src/store/history/historyRepository';
 import { generateHands } from '../hands/generateHands';
 
 const ENTRY_INTERVAL_MS = 317 * 60 * 1000;
+
+/** Riichi and pinfu: 2,000 points without `contextOverrides`. */
+export function createScoredDraft(contextOverrides: Partial<WinContext> = {}): ScoredDraft {
+  const hand = parseHand('123m 567m 345p 22s 67s +8s');
+  const context = createContext({ ...contextOverrides, riichi: 'riichi' });
+  const rules = createRules();
+  const result = scoreHand(hand, context, rules) as WinResult;
+  return { draftId: 'draft-1', source: 'manual', hand, context, rules, result };
+}
 
 /** Generates `count` entries, newest first, about five per day from the current time backwards. */
 export function generateEntries(count: number): HistoryEntry[] {

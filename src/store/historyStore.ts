@@ -17,6 +17,8 @@ import {
 import type { StoreDependencies } from './storeTypes';
 import type { Toast } from './toastStore';
 
+type ToastContent = Omit<Toast, 'kind'>;
+
 export type SaveStatus = 'unsaved' | 'saving' | 'saved';
 
 /** `history` changes only after the storage has. Actions report a storage failure; none rejects. */
@@ -47,7 +49,7 @@ export function createHistoryStore({
   const repository = createHistoryRepository(services.storage);
   const enqueueTask = createTaskQueue();
 
-  function reportError(error: unknown, toast: Omit<Toast, 'kind'>): void {
+  function reportError(error: unknown, toast: ToastContent): void {
     console.warn(`History storage operation failed (${toast.messageKey})`, error);
     showToast({ kind: 'error', ...toast });
   }
@@ -69,11 +71,16 @@ export function createHistoryStore({
       }
     }
 
-    async function addEntry(entry: HistoryEntry, errorToast: Omit<Toast, 'kind'>): Promise<void> {
+    async function addEntry(
+      entry: HistoryEntry,
+      successToast: ToastContent,
+      errorToast: ToastContent,
+    ): Promise<void> {
       try {
         await repository.writeEntry(entry);
         set(({ history }) => ({ history: history && includeEntry(history, entry) }));
         setSaveStatus(entry, 'saved');
+        showToast({ kind: 'success', ...successToast });
       } catch (error) {
         setSaveStatus(entry, 'unsaved');
         reportError(error, errorToast);
@@ -88,15 +95,21 @@ export function createHistoryStore({
       const entry = get().draftEntries[fingerprint] ?? createEntry(draft);
       set(({ draftEntries }) => ({ draftEntries: { ...draftEntries, [fingerprint]: entry } }));
       setSaveStatus(entry, 'saving');
-      await enqueueTask(() => addEntry(entry, { messageKey: 'history.saveFailed' }));
+      await enqueueTask(() =>
+        addEntry(entry, { messageKey: 'history.added' }, { messageKey: 'history.saveFailed' }),
+      );
     }
 
     function restoreEntry(entry: HistoryEntry): Promise<void> {
       return enqueueTask(() =>
-        addEntry(entry, {
-          messageKey: 'history.undoFailed',
-          action: { labelKey: 'history.retry', onPress: () => restoreEntry(entry) },
-        }),
+        addEntry(
+          entry,
+          { messageKey: 'history.restored' },
+          {
+            messageKey: 'history.undoFailed',
+            action: { labelKey: 'history.retry', onPress: () => restoreEntry(entry) },
+          },
+        ),
       );
     }
 
