@@ -1,7 +1,7 @@
 import { createContext } from '../scoring/defaults';
 import { listMeldTileIndexes } from '../scoring/melds';
 import { parseHand, parseTiles } from '../scoring/notation';
-import type { HandSet, ScoredYaku } from '../scoring/resultTypes';
+import type { HandSet, WinResult } from '../scoring/resultTypes';
 import { scoreHand } from '../scoring/scoreHand';
 import { compareTiles, listHandTiles } from '../scoring/tiles';
 import type { Hand, RuleSettings, ScoringInput, WinContext } from '../scoring/types';
@@ -52,7 +52,11 @@ export function createExample(source: ExampleSource, rules: RuleSettings): Examp
   };
 }
 
-export function listExampleYaku({ hand, context, rules }: Example): ScoredYaku[] {
+/** @throws {RangeError} if `example` has no yaku. */
+export function scoreExample({ hand, context, rules }: Example): WinResult {
   const result = scoreHand(hand, context, rules);
-  return result.valid ? result.yaku : [];
+  if (!result.valid) {
+    throw new RangeError(`example has no yaku; noYakuReason is "${result.noYakuReason.id}"`);
+  }
+  return result;
 }

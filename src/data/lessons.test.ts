@@ -6,7 +6,7 @@ import { parseHand, parseTile, parseTiles } from '../scoring/notation';
 import { scoreHand } from '../scoring/scoreHand';
 import { findWaits } from '../scoring/waits';
 import { getEntryById } from './getEntryById';
-import { getLesson, LESSONS } from './lessons';
+import { findNextLesson, getLesson, LESSONS } from './lessons';
 import { calculateCellScore, LIMIT_ROWS } from './scoreTable';
 
 function getPage(lessonId, pageId) {
@@ -219,5 +219,19 @@ describe('scoring', () => {
     const points = calculateRonPoints({ han: 2, fu: 30 });
 
     expect(getCorrectOption('scoring').label.en).toBe(formatPoints(points));
+  });
+});
+
+describe('findNextLesson', () => {
+  it('skips a completed lesson', () => {
+    expect(findNextLesson(['calls'], 'rounds').id).toBe('dora');
+  });
+
+  it('wraps around to the first lesson', () => {
+    expect(findNextLesson([], 'scoring').id).toBe('winningShape');
+  });
+
+  it('never returns the current lesson', () => {
+    expect(findNextLesson(['winningShape', 'rounds', 'calls', 'scoring'], 'dora')).toBeUndefined();
   });
 });

@@ -3,7 +3,7 @@ import { DEFAULT_RULES } from '../scoring/defaults';
 import type { YakuHan } from '../scoring/yaku/yakuDefinition';
 import type { YakuId } from '../scoring/yaku/yakuIds';
 import { YAKU_HAN } from '../scoring/yaku/yakuList';
-import { createExample, listExampleYaku, type Example, type ExampleSource } from './example';
+import { createExample, scoreExample, type Example, type ExampleSource } from './example';
 import { getEntryById } from './getEntryById';
 import yakuJson from './yaku.json';
 
@@ -68,7 +68,7 @@ export function getYakuEntry(id: YakuId): YakuEntry {
 /** The example carries its own rules, so it opens under any settings. */
 export function getValidExample({ id, validExample }: YakuEntry): YakuExample {
   const example = createExample(validExample, DEFAULT_RULES);
-  const matchingYaku = listExampleYaku(example).filter(yaku => yaku.id === id);
+  const matchingYaku = scoreExample(example).yaku.filter(yaku => yaku.id === id);
   return { ...example, markedTileIndexes: matchingYaku.flatMap(yaku => yaku.tileIdx) };
 }
 

@@ -7,13 +7,9 @@ import {
   type ScoreTableCell,
 } from '../../data/scoreTable';
 import { formatPoints } from '../../localization/formatPoints';
-import type { Payer, Payment } from '../../scoring/resultTypes';
 import type { RuleSettings } from '../../scoring/types';
 
 const IMPOSSIBLE_MARK = '–';
-
-/** The order in which players announce a self-draw. */
-const PAYER_ORDER: readonly Payer[] = ['discarder', 'nonDealer', 'dealer'];
 
 /** Everything, other than the cell, that the figures depend on. */
 export interface TableSettings {
@@ -27,16 +23,12 @@ interface CellLabels {
   accessibleName: string;
 }
 
-/** Returns one payment for each kind of payer. */
-export function listDistinctPayments(payments: readonly Payment[]): Payment[] {
-  return PAYER_ORDER.flatMap(payer => payments.find(payment => payment.payer === payer) ?? []);
-}
-
 function formatScore(score: CellScore, t: TFunction): string | null {
   if (!score.isPossible) {
     return null;
   }
-  const amounts = listDistinctPayments(score.payments).map(({ amount }) => formatPoints(amount));
+  // Players announce the non-dealer's payment first.
+  const amounts = [...new Set(score.payments.map(({ amount }) => formatPoints(amount)))].reverse();
   const isSharedEqually = score.payments.every(({ payer }) => payer === 'nonDealer');
   return isSharedEqually ? t('learn.scoreTable.each', { amount: amounts[0] }) : amounts.join(' / ');
 }

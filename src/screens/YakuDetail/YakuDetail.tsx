@@ -19,17 +19,22 @@ import {
 } from '../../data/yaku';
 import { useLanguage } from '../../localization/LanguageContext';
 import type { RouteProps } from '../../navigation/routes';
+import { listHandTiles } from '../../scoring/tiles';
 import YakuHeading from './YakuHeading';
 
-function renderExample(example: YakuExample, emphasis: TileEmphasis): ReactElement {
-  return (
-    <ExampleHand
-      example={example}
-      getEmphasis={tileIndex =>
-        example.markedTileIndexes.includes(tileIndex) ? emphasis : undefined
-      }
-    />
-  );
+function getValidEmphasis(
+  { hand, markedTileIndexes }: YakuExample,
+  tileIndex: number,
+): TileEmphasis | undefined {
+  // A yaku of the situation, or of the whole hand, has no tiles that stand out from the others.
+  if (markedTileIndexes.length === 0 || markedTileIndexes.length === listHandTiles(hand).length) {
+    return undefined;
+  }
+  return markedTileIndexes.includes(tileIndex) ? 'highlighted' : 'dimmed';
+}
+
+function getInvalidEmphasis(example: YakuExample, tileIndex: number): TileEmphasis | undefined {
+  return example.markedTileIndexes.includes(tileIndex) ? 'invalid' : undefined;
 }
 
 export default function YakuDetail({ navigation, route }: RouteProps<'YakuDetail'>): ReactElement {
@@ -37,8 +42,9 @@ export default function YakuDetail({ navigation, route }: RouteProps<'YakuDetail
   const entry = getYakuEntry(route.params.yakuId);
   const { rule, validCaption, invalidReason } = entry.text[useLanguage()];
   const validExample = getValidExample(entry);
+  const invalidExample = getInvalidExample(entry);
 
-  function scoreExample(): void {
+  function openResult(): void {
     const { hand, context, rules } = validExample;
     navigation.push('Result', { origin: 'example', hand, context, rules });
   }
@@ -57,19 +63,25 @@ export default function YakuDetail({ navigation, route }: RouteProps<'YakuDetail
         </FadeIn>
         <FadeIn staggerIndex={2}>
           <VerdictCard verdict="valid" title={t('learn.yaku.valid')}>
-            {renderExample(validExample, 'highlighted')}
+            <ExampleHand
+              example={validExample}
+              getEmphasis={tileIndex => getValidEmphasis(validExample, tileIndex)}
+            />
             <TermText>{validCaption}</TermText>
             <Button
               label={t('learn.example.score')}
               variant="primary"
               isCompact
-              onPress={scoreExample}
+              onPress={openResult}
             />
           </VerdictCard>
         </FadeIn>
         <FadeIn staggerIndex={3}>
           <VerdictCard verdict="invalid" title={t('learn.yaku.invalid')}>
-            {renderExample(getInvalidExample(entry), 'invalid')}
+            <ExampleHand
+              example={invalidExample}
+              getEmphasis={tileIndex => getInvalidEmphasis(invalidExample, tileIndex)}
+            />
             <TermText>{invalidReason}</TermText>
           </VerdictCard>
         </FadeIn>

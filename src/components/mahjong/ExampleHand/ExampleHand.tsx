@@ -11,7 +11,7 @@ import TileView, { type TileEmphasis } from '../TileView/TileView';
 import styles from './ExampleHand.style';
 import { formatWinType, listSituationLabels } from './situationLabels';
 
-const MAX_TILE_WIDTH = 38;
+const MAX_TILE_WIDTH = 34;
 const WIN_TILE_WIDTH = 21;
 
 interface ExampleHandProps {

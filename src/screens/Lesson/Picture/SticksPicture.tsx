@@ -9,11 +9,10 @@ import { formatPoints } from '../../../localization/formatPoints';
 import { useLanguage } from '../../../localization/LanguageContext';
 import { splitIntoSticks, STICK_VALUES } from '../../../scoring/sticks';
 import { colors } from '../../../styles/theme';
-import { GROUP_GAP, type PictureSize } from './pictureLayout';
+import { fitStickWidth, type PictureSize } from './pictureLayout';
 import styles from './SticksPicture.style';
 
-const MAX_STICK_WIDTH_PER_HEIGHT = 0.55;
-const LARGE_AMOUNT_MIN_STICK_WIDTH = 140;
+const LARGE_AMOUNT_MIN_STICK_WIDTH = 115;
 
 interface SticksPictureProps {
   payments: readonly LessonPayment[];
@@ -23,10 +22,7 @@ interface SticksPictureProps {
 export default function SticksPicture({ payments, size }: SticksPictureProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const stickWidth = Math.min(
-    size.width / payments.length - GROUP_GAP,
-    size.height * MAX_STICK_WIDTH_PER_HEIGHT,
-  );
+  const stickWidth = fitStickWidth(payments, size);
   const amountVariant = stickWidth >= LARGE_AMOUNT_MIN_STICK_WIDTH ? 'display' : 'figure';
 
   return (

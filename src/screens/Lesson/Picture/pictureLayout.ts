@@ -1,7 +1,8 @@
 import { calculateHandLayout, SET_GAP } from '../../../components/mahjong/HandView/handLayout';
 import { getTileHeight } from '../../../components/mahjong/TileView/tileSize';
-import type { LessonTileGroup } from '../../../data/lessons';
+import type { LessonPayment, LessonTileGroup } from '../../../data/lessons';
 import { parseTiles } from '../../../scoring/notation';
+import { splitIntoSticks } from '../../../scoring/sticks';
 
 export const GROUP_GAP = 14;
 export const ROW_GAP = 10;
@@ -9,7 +10,14 @@ export const LABEL_HEIGHT = 22;
 
 const MAX_TILE_WIDTH = 84;
 const MAX_GAPS_PER_ROW = 2;
+/** The widest group is an open kan, whose sideways tile is about 1.5 tiles wide. */
+const MAX_GROUP_WIDTH_IN_TILES = 4.5;
 const ROW_COUNTS = [1, 2, 3];
+
+const MIN_STICK_WIDTH = 64;
+const MAX_STICK_WIDTH = 220;
+const STICK_WIDTH_PER_ROW_HEIGHT = 4.5;
+const PAYMENT_HEADING_HEIGHT = 62;
 
 export interface PictureSize {
   width: number;
@@ -37,5 +45,16 @@ export function fitTileWidthToGroups(
     return calculateHandLayout(sets, { width, maxTileWidth, preferredRowCount: rowCount })
       .tileWidth;
   });
-  return Math.max(...tileWidths);
+  return Math.min(Math.max(...tileWidths), Math.floor(width / MAX_GROUP_WIDTH_IN_TILES));
+}
+
+/** Returns the largest stick width at which each payment fits in its own column of `size`. */
+export function fitStickWidth(payments: readonly LessonPayment[], size: PictureSize): number {
+  const widthsByHeight = payments.map(({ amount }) => {
+    const stackSizes = Object.values(splitIntoSticks(amount)).filter(count => count > 0);
+    const stickCount = stackSizes.reduce((sum, count) => sum + count, 0);
+    const height = size.height - PAYMENT_HEADING_HEIGHT - stackSizes.length * LABEL_HEIGHT;
+    return Math.max(MIN_STICK_WIDTH, (height / stickCount) * STICK_WIDTH_PER_ROW_HEIGHT);
+  });
+  return Math.min(MAX_STICK_WIDTH, size.width / payments.length - GROUP_GAP, ...widthsByHeight);
 }

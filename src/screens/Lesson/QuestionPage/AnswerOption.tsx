@@ -5,7 +5,7 @@ import AppPressable from '../../../components/ui/AppPressable/AppPressable';
 import AppText from '../../../components/ui/AppText/AppText';
 import type { LessonOption } from '../../../data/lessons';
 import { useLanguage } from '../../../localization/LanguageContext';
-import { getTileName } from '../../../localization/tileNames';
+import { joinTileNames } from '../../../localization/meldNames';
 import { parseTiles } from '../../../scoring/notation';
 import styles from './AnswerOption.style';
 
@@ -25,10 +25,7 @@ export default function AnswerOption({
 }: AnswerOptionProps): ReactElement {
   const language = useLanguage();
   const tiles = option.kind === 'tiles' ? parseTiles(option.tiles) : [];
-  const label =
-    option.kind === 'text'
-      ? option.label[language]
-      : tiles.map(tile => getTileName(tile, language)).join(', ');
+  const label = option.kind === 'text' ? option.label[language] : joinTileNames(tiles, language);
 
   return (
     <AppPressable
@@ -40,7 +37,7 @@ export default function AnswerOption({
       onPress={onPress}
     >
       {option.kind === 'text' ? (
-        <AppText variant="bodyStrong" isCentered>
+        <AppText variant="heading" isCentered>
           {label}
         </AppText>
       ) : (

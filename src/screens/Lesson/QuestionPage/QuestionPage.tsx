@@ -11,12 +11,14 @@ import SectionHeading from '../../../components/ui/SectionHeading/SectionHeading
 import VerdictCard from '../../../components/ui/VerdictCard/VerdictCard';
 import type { LessonOption, LessonQuestion } from '../../../data/lessons';
 import { stripTermMarkup } from '../../../data/termMarkup';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useLanguage } from '../../../localization/LanguageContext';
 import Picture from '../Picture/Picture';
 import AnswerOption from './AnswerOption';
 import styles from './QuestionPage.style';
 
 const PICTURE_HEIGHT = 200;
+const COMPACT_PICTURE_HEIGHT = 164;
 
 interface QuestionPageProps {
   question: LessonQuestion;
@@ -31,6 +33,7 @@ export default function QuestionPage({
 }: QuestionPageProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isCompactHeight } = useScreenLayout();
   const prompt = question.prompt[language];
 
   function formatVerdict({ isCorrect }: LessonOption): string {
@@ -50,7 +53,10 @@ export default function QuestionPage({
         <SectionHeading title={t('learn.lesson.question')} />
         <AppText variant="heading">{prompt}</AppText>
       </View>
-      <Picture picture={question.picture} height={PICTURE_HEIGHT} />
+      <Picture
+        picture={question.picture}
+        height={isCompactHeight ? COMPACT_PICTURE_HEIGHT : PICTURE_HEIGHT}
+      />
       <View role="radiogroup" aria-label={prompt} style={styles.options}>
         {question.options.map(option => (
           <AnswerOption

@@ -9,8 +9,8 @@ import { useLanguage } from '../../../localization/LanguageContext';
 import Picture from '../Picture/Picture';
 import styles from './TopicPage.style';
 
-const PICTURE_HEIGHT_RATIO = 0.38;
-const COMPACT_PICTURE_HEIGHT = 220;
+const PICTURE_HEIGHT_RATIO = 0.41;
+const COMPACT_PICTURE_HEIGHT = 240;
 
 interface TopicPageProps {
   page: LessonPage;

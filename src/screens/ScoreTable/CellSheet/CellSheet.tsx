@@ -90,7 +90,7 @@ export default function CellSheet({
         />
         {score.isPossible ? (
           <>
-            <CellExample example={getExample()} payments={score.payments} />
+            <CellExample example={getExample()} />
             <Button label={t('learn.example.score')} onPress={() => setCloseReason('score')} />
           </>
         ) : (

@@ -1,0 +1,88 @@
+import { expect, test } from '@playwright/test';
+
+import { openApp } from './support/openApp';
+
+const DORA_LESSON = { route: { name: 'Lesson', params: { lessonId: 'dora' } } };
+
+async function swipePage(page, startX, endX) {
+  await page.mouse.move(startX, 250);
+  await page.mouse.down();
+  await page.mouse.move(endX, 250, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('a left swipe opens the next lesson page', async ({ page }) => {
+  await openApp(page, DORA_LESSON);
+
+  await swipePage(page, 320, 80);
+
+  await expect(page.getByRole('heading', { name: 'The order loops' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a right swipe opens the previous lesson page', async ({ page }) => {
+  await openApp(page, DORA_LESSON);
+  await page.getByRole('button', { name: 'Next' }).click();
+
+  await swipePage(page, 80, 320);
+
+  await expect(page.getByRole('heading', { name: 'Look one tile ahead' })).toBeInViewport();
+});
+
+test('the feedback of an answer scrolls into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'rounds' } } });
+  for (let pageIndex = 0; pageIndex < 5; pageIndex++) {
+    await page.getByRole('button', { name: 'Next' }).click();
+  }
+
+  await page.getByRole('radio', { name: 'East wind' }).click();
+
+  await expect(page.getByText('East is neither the round wind')).toBeInViewport({ ratio: 1 });
+});
+
+test('a search shows its best match after the list was scrolled', async ({ page }) => {
+  await openApp(page, { route: { name: 'Glossary' } });
+  await page.getByRole('heading', { name: 'Han', exact: true }).hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByRole('heading', { name: 'Han', exact: true })).not.toBeInViewport();
+
+  await page.getByRole('searchbox').fill('d');
+
+  await expect(page.getByRole('heading', { name: 'Dora', exact: true })).toBeInViewport();
+});
+
+test('an IME composition filters the list and commits its text once', async ({ page }) => {
+  await openApp(page, { route: { name: 'Encyclopedia' } });
+  const session = await page.context().newCDPSession(page);
+  await page.getByRole('searchbox').focus();
+
+  for (const text of ['り', 'りーｃ', 'りーち']) {
+    await session.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  }
+  await expect(page.getByRole('heading', { name: '3 results' })).toBeVisible();
+  await session.send('Input.insertText', { text: '立直' });
+
+  await expect(page.getByRole('searchbox')).toHaveValue('立直');
+});
+
+test('clearing the search empties the field', async ({ page }) => {
+  await openApp(page, { route: { name: 'Encyclopedia' } });
+  await page.getByRole('searchbox').fill('pinfu');
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+});
+
+test("a score table example opens Result with the cell's value", async ({ page }) => {
+  await openApp(page, { route: { name: 'ScoreTable' } });
+  await page.getByRole('button', { name: '40 fu 3 han' }).click();
+
+  await page.getByRole('button', { name: 'Score this example' }).click();
+
+  await expect(page.getByText('40 fu · 3 han').first()).toBeVisible();
+});
