@@ -6,30 +6,35 @@ import styles from './Celebration.style';
 
 const DURATION_MS = 1500;
 const PARTICLE_COUNT = 26;
-const PARTICLE_COLORS = [colors.accent, colors.text, colors.warning, colors.valid];
-const MAX_OFFSET = { x: 180, y: 66 };
-/** Adjacent particles travel different fractions of `MAX_OFFSET`, so they do not form a ring. */
-const DISTANCE_RATIOS = [1, 0.72, 0.9, 0.62, 0.82];
+const PARTICLE_COLORS = [colors.accent, colors.text, colors.valid];
+const MAX_OFFSET = { x: 195, y: 64 };
+/** Particles spread to the left and right only, clear of the text above and below the score. */
+const SPREAD_RADIANS = 1.1;
+/** Particles start at the edge of the score, which keeps its digits readable. */
+const START_RATIO = 0.6;
+/** Adjacent particles travel different fractions of `MAX_OFFSET`, so they do not form an arc. */
+const DISTANCE_RATIOS = [1, 0.78, 0.92, 0.7, 0.85];
 
 function createParticleStyle(
   index: number,
   progress: Animated.Value,
 ): Animated.WithAnimatedObject<ViewStyle> {
-  const angle = (2 * Math.PI * index) / PARTICLE_COUNT;
+  const direction = index % 2 === 0 ? 1 : -1;
+  const angle = (index / PARTICLE_COUNT - 0.5) * SPREAD_RADIANS;
   const distanceRatio = DISTANCE_RATIOS[index % DISTANCE_RATIOS.length];
-  const x = Math.cos(angle) * MAX_OFFSET.x * distanceRatio;
+  const x = direction * Math.cos(angle) * MAX_OFFSET.x * distanceRatio;
   const y = Math.sin(angle) * MAX_OFFSET.y * distanceRatio;
   const inputRange = [0, 1];
   return {
     backgroundColor: PARTICLE_COLORS[index % PARTICLE_COLORS.length],
     opacity: progress.interpolate({ inputRange: [0, 0.3, 0.9, 1], outputRange: [0, 1, 1, 0] }),
     transform: [
-      { translateX: progress.interpolate({ inputRange, outputRange: [0, x] }) },
-      { translateY: progress.interpolate({ inputRange, outputRange: [0, y] }) },
+      { translateX: progress.interpolate({ inputRange, outputRange: [x * START_RATIO, x] }) },
+      { translateY: progress.interpolate({ inputRange, outputRange: [y * START_RATIO, y] }) },
       {
         rotate: progress.interpolate({
           inputRange,
-          outputRange: ['0rad', `${Math.PI + 2 * angle}rad`],
+          outputRange: ['0rad', `${direction * (Math.PI + index / 3)}rad`],
         }),
       },
     ],

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/ui/Button/Button';
 import type { HandActions } from '../useHandActions';
+import EditHandButton from './EditHandButton';
 import styles from './ResultFooter.style';
 
 interface NoYakuFooterProps {
@@ -25,13 +26,7 @@ export default function NoYakuFooter({ actions }: NoYakuFooterProps): ReactEleme
         style={styles.main}
         onPress={actions.changeAnswers}
       />
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('result.actions.editHand')}
-        style={styles.edit}
-        onPress={actions.editHand}
-      />
+      <EditHandButton onPress={actions.editHand} />
     </>
   );
 }

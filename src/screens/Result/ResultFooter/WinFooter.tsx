@@ -7,6 +7,7 @@ import Button from '../../../components/ui/Button/Button';
 import type { ResultParams } from '../../../navigation/routes';
 import type { WinResult } from '../../../scoring/resultTypes';
 import type { HandActions } from '../useHandActions';
+import EditHandButton from './EditHandButton';
 import styles from './ResultFooter.style';
 import SaveButton from './SaveButton';
 
@@ -38,13 +39,7 @@ function WinFooter({ params, result, actions }: WinFooterProps): ReactElement {
     <>
       <Button {...showTableProps} style={styles.main} />
       <SaveButton params={params} result={result} />
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('result.actions.editHand')}
-        style={styles.edit}
-        onPress={actions.editHand}
-      />
+      <EditHandButton onPress={actions.editHand} />
     </>
   );
 }
