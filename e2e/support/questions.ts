@@ -4,10 +4,9 @@ import en from '../../src/localization/locales/en';
 import type { WinContext } from '../../src/scoring/types';
 import { pickTiles } from './editor';
 
-export interface QuestionAnswers
-  extends
-    Pick<WinContext, 'winType'>,
-    Partial<Pick<WinContext, 'isDealer' | 'roundWind' | 'seatWind'>> {
+interface QuestionAnswers extends Partial<
+  Pick<WinContext, 'winType' | 'isDealer' | 'roundWind' | 'seatWind'>
+> {
   hasRiichi?: boolean;
   /** Tile notation, with one tile per dora indicator. */
   uraIndicators?: string;
@@ -38,7 +37,9 @@ async function declineRiichiAndCalls(page: Page): Promise<void> {
 /** Answers the questions and opens Result. The defaults are a non-dealer without riichi. */
 export async function answerQuestions(page: Page, answers: QuestionAnswers): Promise<void> {
   const { winType, isDealer, roundWind, seatWind, hasRiichi, uraIndicators, northCount } = answers;
-  await chooseAnswer(page, 'How the hand was won', en.questions.winType[winType]);
+  if (winType) {
+    await chooseAnswer(page, 'How the hand was won', en.questions.winType[winType]);
+  }
   await chooseAnswer(page, 'Dealer', isDealer ? 'Yes' : 'No');
   if (roundWind) {
     await chooseAnswer(page, 'Round', en.common.rounds[roundWind]);

@@ -1,4 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+  within,
+} from '@testing-library/react-native';
 
 import { chooseOption, pressButton, pressPaletteKeys } from '../../../dev/testing/editorSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -29,18 +34,20 @@ describe('for a closed hand without winds or dora', () => {
     expect(screen.getByRole('button', { name: /^No need: winds/ })).toBeCollapsed();
   });
 
-  it('changes the winning tile', () => {
+  it('changes the winning tile', async () => {
     pressButton('Change the winning tile');
     chooseOption('Winning tile', '2 of bamboo');
+    await waitForElementToBeRemoved(() => screen.getByText('Which tile won?'));
 
     expect(screen.getByRole('img', { name: '2 of bamboo' })).toBeOnTheScreen();
   });
 
-  it('asks for the skipped dora indicator and then for its ura', () => {
+  it('asks for the skipped dora indicator and then for its ura', async () => {
     chooseOption('Riichi', 'Yes');
     pressButton('Add a dora indicator');
 
     pressPaletteKeys('3p W');
+    await waitForElementToBeRemoved(() => screen.getByLabelText('Tile palette'));
 
     expect(
       screen.getByLabelText('Ura dora indicator: West wind. The ura dora is North wind'),

@@ -21,7 +21,7 @@ import HandMeld from './HandMeld';
 import HandTile from './HandTile';
 import WinTileColumn from './WinTileColumn';
 
-const MAX_TILE_WIDTH = 46;
+const MAX_TILE_WIDTH = 60;
 /** Keeps pixel rounding from wrapping a row that fits exactly. */
 const ROUNDING_MARGIN = 2;
 
