@@ -4,7 +4,7 @@ import type { Meld, RuleSettings } from '../scoring/types';
 import type { Draft } from './draft';
 import { listMarkableMelds, toggleKanType, unmarkMeld, type MeldOption } from './meldEdits';
 
-export interface CallToggle extends MeldOption {
+interface CallToggle extends MeldOption {
   isCalled: boolean;
 }
 

@@ -6,7 +6,7 @@ import { listSubsets, removeDuplicates } from './lists';
 import { canSupplyTiles, isFive, MAX_MELD_COUNT, type KanType } from './meldEdits';
 
 /** Each offer is the concealed copies of one tile. */
-export interface KanOffers {
+interface KanOffers {
   quads: Tile[][];
   /** A closed kan has two tiles face down, so a scan reads it as a pair. */
   pairs: Tile[][];

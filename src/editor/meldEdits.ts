@@ -11,7 +11,7 @@ export const KAN_TYPES = ['kan_open', 'kan_closed'] as const;
 export type KanType = (typeof KAN_TYPES)[number];
 
 /** `kan_open` also stands for `kan_added`, which scores the same. */
-export const CALL_TYPES = ['chi', 'pon', ...KAN_TYPES] as const;
+const CALL_TYPES = ['chi', 'pon', ...KAN_TYPES] as const;
 export type CallType = (typeof CALL_TYPES)[number];
 
 export function isFive({ code }: Tile): boolean {
@@ -49,7 +49,7 @@ export function canSupplyTiles(draft: Draft, tiles: readonly Tile[], rules: Rule
 }
 
 /** Moves concealed tiles with the codes of `meld` into a new meld. Null if one is missing. */
-export function markMeld(draft: Draft, { type, tiles }: Meld): Draft | null {
+function markMeld(draft: Draft, { type, tiles }: Meld): Draft | null {
   const concealed = [...draft.concealed];
   const movedTiles = tiles.flatMap(({ code }) => {
     // Players put called sets at the right end of the hand.

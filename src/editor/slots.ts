@@ -3,7 +3,7 @@ import { HAND_SIZE, hasWaitingSize } from '../scoring/winShapes';
 import { countDoraSlots, findDraftProblems, getHandSize, type Draft } from './draft';
 
 export type IndicatorArea = keyof Indicators;
-export type SlotArea = 'concealed' | 'melds' | 'winTile' | IndicatorArea;
+type SlotArea = 'concealed' | 'melds' | 'winTile' | IndicatorArea;
 
 /** The position of one tile, or of one whole meld. The index after the last item is an empty slot. */
 export interface Slot<Area extends SlotArea = SlotArea> {

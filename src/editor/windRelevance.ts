@@ -4,7 +4,7 @@ import type { Hand, RuleSettings, ScoringInput, WinContext, Wind } from '../scor
 
 export const ROUND_WINDS: readonly WinContext['roundWind'][] = ['E', 'S'];
 
-export interface RelevantWinds {
+interface RelevantWinds {
   roundWind: boolean;
   seatWind: boolean;
 }
