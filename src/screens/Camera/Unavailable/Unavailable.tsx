@@ -38,6 +38,8 @@ export default function Unavailable({
   onClose,
 }: UnavailableProps): ReactElement {
   const { t } = useTranslation();
+  // While the permission is pending, the main action is the system prompt.
+  const isPickTilesMainAction = !remedy && reason !== 'permissionPending';
 
   const illustration = (
     <>
@@ -55,7 +57,7 @@ export default function Unavailable({
       <Button
         label={t(reason === 'permissionDenied' ? 'scan.pickTilesInstead' : 'common.pickTiles')}
         icon={LayoutGrid}
-        variant={remedy ? 'secondary' : 'action'}
+        variant={isPickTilesMainAction ? 'action' : 'secondary'}
         onPress={onPickTiles}
       />
     </>
