@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import {
@@ -39,6 +39,8 @@ function HandThumbnail({ hand, maxWidth }: HandThumbnailProps): ReactElement {
   const { positions, width } = calculateThumbnailLayout(hand);
   const { height } = TILE_VIEW_BOX;
   const scale = Math.min(maxWidth / width, MAX_TILE_WIDTH / TILE_VIEW_BOX.width);
+  // The faces are most of a row's cost, so a new row mounts them after its first frame.
+  const hasFaces = useDeferredValue(true, false);
   const facePaths = positions.flatMap(({ tile, x }) =>
     getFacePaths(tile).map(path => ({ ...path, x })),
   );
@@ -52,9 +54,11 @@ function HandThumbnail({ hand, maxWidth }: HandThumbnailProps): ReactElement {
           fill={layer.fill}
         />
       ))}
-      {facePaths.map(({ d, fill, x }, index) => (
-        <Path key={index} d={d} fill={fill} transform={[{ translateX: x }]} />
-      ))}
+      {hasFaces &&
+        facePaths.map(({ d, fill, x }, index) => (
+          // react-native-svg runs a translate, unlike a matrix, through its string parser.
+          <Path key={index} d={d} fill={fill} transform={[1, 0, 0, 1, x, 0]} />
+        ))}
     </Svg>
   );
 }

@@ -14,6 +14,8 @@ import { useDateLabels } from '../useDateLabels';
 import styles from './HistoryList.style';
 import ListFooter from './ListFooter';
 
+/** In dp. FlashList mounts twice this much off screen, which delays the visible tile faces. */
+const DRAW_DISTANCE = 200;
 /** The next page loads when this many viewport heights of entries remain. */
 const END_REACHED_THRESHOLD = 1.5;
 /** Anchoring the first visible entry would leave an entry restored above it out of view. */
@@ -69,6 +71,7 @@ function HistoryList({ entries }: HistoryListProps): ReactElement {
         getItemType={item => item.type}
         ListFooterComponent={ListFooter}
         contentContainerStyle={styles.content}
+        drawDistance={DRAW_DISTANCE}
         indicatorStyle="white"
         maintainVisibleContentPosition={CONTENT_POSITION}
         onEndReachedThreshold={END_REACHED_THRESHOLD}
