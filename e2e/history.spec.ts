@@ -1,13 +1,16 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { getNextButton, pickHand } from './support/editor';
 import {
   getDeleteButton,
   getHistoryRows,
   openHistory,
+  saveScore,
   swipeDeleteRow,
   swipeRowOpen,
 } from './support/history';
 import { openApp } from './support/openApp';
+import { answerQuestions, getScoreButton } from './support/questions';
 
 const CLOSED_ROW_LEFT = 16;
 
@@ -86,6 +89,35 @@ test('a tap reopens the score as saved', async ({ page }) => {
   await getHistoryRows(page).click();
 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+});
+
+test.describe('after saving a picked hand worth 2,000', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await pickHand(page, '123m 567m 345p 22s 67s +8s');
+    await answerQuestions(page, { winType: 'ron', hasRiichi: true });
+    await saveScore(page);
+  });
+
+  test('it is still saved after going back and forward', async ({ page }) => {
+    await page.getByRole('button', { name: 'Back' }).click();
+    await getScoreButton(page).click();
+
+    await expect(page.getByRole('button', { name: 'Saved' })).toBeDisabled();
+  });
+
+  test('editing and saving it again leaves the first entry unchanged', async ({ page }) => {
+    await openApp(page, { route: { name: 'History' } });
+    await getHistoryRows(page).click();
+    await page.getByRole('button', { name: 'Edit hand' }).click();
+    await getNextButton(page).click();
+    await answerQuestions(page, { winType: 'ron', isDealer: true, hasRiichi: true });
+    await saveScore(page);
+
+    await openApp(page, { route: { name: 'History' } });
+
+    await expect(getHistoryRows(page)).toContainText(['2,900', '2,000']);
+  });
 });
 
 test.describe('at 00:30 on 8 January 2027 in Tokyo', () => {

@@ -11,6 +11,12 @@ export function getDeleteButton(page: Page): Locator {
   return page.getByRole('button', { name: 'Delete', exact: true });
 }
 
+/** Starts on Result. */
+export async function saveScore(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: 'Saved' }).waitFor();
+}
+
 /** Starts on Home. */
 export async function openHistory(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'History', exact: true }).click();

@@ -27,7 +27,10 @@ function EntryRow({
   onOpen,
   onDelete,
 }: EntryRowProps): ReactElement {
-  const { swipeableRef, isSwiped, startSwipe, endSwipe } = useSwipeState(entry.id, openRowRef);
+  const { swipeableRef, isSwiped, markRowSwiped, markRowClosed } = useSwipeState(
+    entry.id,
+    openRowRef,
+  );
 
   function openEntry(): void {
     // Releasing a swipe can also count as a press.
@@ -43,9 +46,9 @@ function EntryRow({
       containerStyle={styles.row}
       overshootRight={false}
       dragOffsetFromLeftEdge={isSwiped ? undefined : UNREACHABLE_DRAG_OFFSET}
-      onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableWillOpen={startSwipe}
-      onSwipeableClose={endSwipe}
+      onSwipeableOpenStartDrag={markRowSwiped}
+      onSwipeableWillOpen={markRowSwiped}
+      onSwipeableClose={markRowClosed}
       renderRightActions={progress => (
         <View style={styles.deleteAction}>
           {isSwiped && <DeleteButton progress={progress} onPress={() => onDelete(entry)} />}

@@ -5,8 +5,8 @@ interface SwipeState {
   swipeableRef: RefObject<Swipeable | null>;
   /** True from the start of a swipe until the row has closed again. */
   isSwiped: boolean;
-  startSwipe(): void;
-  endSwipe(): void;
+  markRowSwiped(): void;
+  markRowClosed(): void;
 }
 
 /** `openRowRef` is shared by all rows, so that opening one closes the previous one. */
@@ -28,13 +28,13 @@ export function useSwipeState(
   return {
     swipeableRef,
     isSwiped: swipedEntryId === entryId,
-    startSwipe() {
+    markRowSwiped() {
       if (openRowRef.current !== swipeableRef.current) {
         openRowRef.current?.close();
         openRowRef.current = swipeableRef.current;
       }
       setSwipedEntryId(entryId);
     },
-    endSwipe: () => setSwipedEntryId(null),
+    markRowClosed: () => setSwipedEntryId(null),
   };
 }
