@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import type { LessonId } from '../data/lessons';
 import { createPersistOptions } from './createPersistOptions';
 import { PERSISTED_KEYS } from './persistedKeys';
 import type { PersistedStore, StoreDependencies } from './storeTypes';
@@ -9,7 +10,7 @@ import type { PersistedStore, StoreDependencies } from './storeTypes';
 const lessonProgressSchema = z.object({ completedLessonIds: z.array(z.string()) });
 
 interface LessonProgressState extends z.infer<typeof lessonProgressSchema> {
-  completeLesson(lessonId: string): void;
+  completeLesson(lessonId: LessonId): void;
 }
 
 export function createLessonProgressStore({

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 
-async function searchFor(query) {
+async function enterQuery(query) {
   await renderApp({ route: { name: 'Encyclopedia' } });
   fireEvent.changeText(screen.getByLabelText('Search yaku'), query);
 }
@@ -14,13 +14,13 @@ it('starts with the 1 han group', async () => {
 });
 
 it('counts the search results', async () => {
-  await searchFor('りーち');
+  await enterQuery('りーち');
 
   expect(await screen.findByRole('heading', { name: '3 results' })).toBeOnTheScreen();
 });
 
 it('opens a search result', async () => {
-  await searchFor('seven pairs');
+  await enterQuery('seven pairs');
 
   fireEvent.press(await screen.findByRole('button', { name: /Chiitoitsu/ }));
 
@@ -28,13 +28,13 @@ it('opens a search result', async () => {
 });
 
 it('shows the empty state when nothing matches', async () => {
-  await searchFor('(*');
+  await enterQuery('(*');
 
   expect(await screen.findByRole('heading', { name: 'No yaku found' })).toBeOnTheScreen();
 });
 
 it.each(['Clear search', 'Show everything'])('restores the groups after "%s"', async name => {
-  await searchFor('(*');
+  await enterQuery('(*');
 
   fireEvent.press(screen.getByRole('button', { name }));
 

@@ -37,7 +37,7 @@ export const YAKU_EMBLEMS: Record<YakuId, string | LucideIcon> = {
   shousangen: 'WhGR',
   honroutou: '1m9sN',
   sanshokuDoukou: '7m7p7s',
-  sankantsu: '1m2p7s',
+  sankantsu: '222p',
   honitsu: '37sW',
   junchan: '1m9p1s',
   ryanpeikou: '234m',
@@ -51,5 +51,5 @@ export const YAKU_EMBLEMS: Record<YakuId, string | LucideIcon> = {
   chinroutou: '9m1p9s',
   chuuren: '159m',
   daisuushii: 'SWN',
-  suukantsu: '2m7p4s',
+  suukantsu: 'NNN',
 };

@@ -2,19 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 
-async function searchFor(query) {
+async function enterQuery(query) {
   await renderApp({ route: { name: 'Glossary' } });
   fireEvent.changeText(screen.getByLabelText('Search terms'), query);
 }
 
 it('finds a term by its Japanese reading', async () => {
-  await searchFor('ふりてん');
+  await enterQuery('ふりてん');
 
   expect(await screen.findByRole('heading', { name: 'Furiten' })).toBeOnTheScreen();
 });
 
 it('explains a term that a definition links to', async () => {
-  await searchFor('tenpai');
+  await enterQuery('tenpai');
 
   fireEvent.press(await screen.findByRole('link', { name: 'wait' }));
 
@@ -22,7 +22,7 @@ it('explains a term that a definition links to', async () => {
 });
 
 it('shows the empty state when nothing matches', async () => {
-  await searchFor('zzz');
+  await enterQuery('zzz');
 
   expect(await screen.findByRole('heading', { name: 'No term found' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,6 +29,8 @@ export default function ScoreTable({ navigation }: RouteProps<'ScoreTable'>): Re
   const rules = useSettingsStore(state => state.rules);
   const [isDealer, setIsDealer] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
+  // The button answers the tap first; the 32 additional cells mount in the next render.
+  const hasAllGrids = useDeferredValue(isExpanded);
   const [selectedCell, setSelectedCell] = useState<ScoreTableCell | null>(null);
   const tableProps = { isDealer, rules, onSelectCell: setSelectedCell };
 
@@ -73,7 +75,7 @@ export default function ScoreTable({ navigation }: RouteProps<'ScoreTable'>): Re
             onPress={() => setIsExpanded(!isExpanded)}
           />
         </FadeIn>
-        {isExpanded && (
+        {hasAllGrids && (
           <FadeIn style={styles.expandedSection}>
             <SectionHeading title={t('learn.scoreTable.lowFuTitle')} />
             <ScoreGrid fuColumns={FU_GRIDS.low} {...tableProps} />
