@@ -36,8 +36,12 @@ export default function SearchableList<Item>({
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<FlashListRef<Item>>(null);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const items = useMemo(() => findItems(deferredQuery), [findItems, deferredQuery]);
+  // Null in the first render, so that the screen transition starts before the rows mount.
+  const deferredQuery = useDeferredValue<string | null>(query, null);
+  const items = useMemo(
+    () => (deferredQuery === null ? null : findItems(deferredQuery)),
+    [findItems, deferredQuery],
+  );
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -60,7 +64,7 @@ export default function SearchableList<Item>({
           onClear={clearQuery}
         />
       </View>
-      {items.length > 0 ? (
+      {items && items.length > 0 && (
         <FlashList
           ref={listRef}
           data={items}
@@ -70,7 +74,8 @@ export default function SearchableList<Item>({
           contentContainerStyle={styles.listContent}
           {...listProps}
         />
-      ) : (
+      )}
+      {items?.length === 0 && (
         <ScreenScrollView keyboardShouldPersistTaps="handled">
           <EmptyState
             illustration={<Icon icon={SearchX} size={56} color={colors.accent} />}
