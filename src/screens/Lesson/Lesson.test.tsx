@@ -44,9 +44,9 @@ it('hides the adjacent page from screen readers', async () => {
 it('starts on the first page when the banner opens another lesson', async () => {
   await answerQuestion('5 of bamboo');
 
-  pressButton(/What is dora/);
+  pressButton(/Take the one-minute lesson/);
 
-  expect(screen.getByRole('heading', { name: 'Look one tile ahead' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'The dealer is East' })).toBeOnTheScreen();
 });
 
 it('explains a wrong answer', async () => {
