@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LessonId } from '../data/lessons';
 import type { WinResult } from '../scoring/resultTypes';
 import type { Hand, RuleSettings, WinContext } from '../scoring/types';
 import type { YakuId } from '../scoring/yaku/yakuIds';
@@ -31,7 +32,7 @@ export type RouteParams = {
   Settings: undefined;
   Learn: undefined;
   Lessons: undefined;
-  Lesson: { lessonId: string };
+  Lesson: { lessonId: LessonId };
   Encyclopedia: undefined;
   YakuDetail: { yakuId: YakuId };
   ScoreTable: undefined;
