@@ -27,8 +27,8 @@ body,
   display: flex;
 }
 
-/* As on a phone: scroll indicators take no layout space, and the font positions underlines. */
+/* Chromium's defaults reserve space for scroll bars and draw underlines against the glyphs. */
 * {
   scrollbar-width: none;
-  text-underline-position: from-font;
+  text-underline-offset: 0.22em;
 }

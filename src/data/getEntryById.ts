@@ -1,6 +1,6 @@
 export function getEntryById<Entry extends { id: string }>(
   entries: readonly Entry[],
-  id: string,
+  id: Entry['id'],
 ): Entry {
   const entry = entries.find(candidate => candidate.id === id);
   if (!entry) {

@@ -65,7 +65,7 @@ export interface Lesson {
 
 export const LESSONS = lessonsJson as readonly Lesson[];
 
-export function getLesson(id: string): Lesson {
+export function getLesson(id: LessonId): Lesson {
   return getEntryById(LESSONS, id);
 }
 

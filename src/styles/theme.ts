@@ -18,6 +18,7 @@ export const colors = {
   text: '#FFFFFF',
   textSecondary: '#D9C6EE',
   sectionLabel: '#DDB8F0',
+  termLink: '#FFEDB3',
   onAction: '#2A0756',
 
   accent: '#FFD54F',

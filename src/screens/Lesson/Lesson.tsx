@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { getLesson } from '../../data/lessons';
 import type { RouteProps } from '../../navigation/routes';
@@ -6,11 +6,6 @@ import LessonReader from './LessonReader';
 
 export default function Lesson({ navigation, route }: RouteProps<'Lesson'>): ReactElement {
   const lesson = getLesson(route.params.lessonId);
-
-  useLayoutEffect(() => {
-    // From iOS 26 a right swipe anywhere closes the screen, which would replace the page swipe.
-    navigation.setOptions({ fullScreenGestureEnabled: false });
-  }, [navigation]);
 
   // The key resets the page and the answer when `lessonId` changes on the open screen.
   return (
