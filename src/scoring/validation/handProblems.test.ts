@@ -92,6 +92,11 @@ describe('winning shape', () => {
   it.each([
     ['a broken sequence', '123m 457p 789s 23s EE +4s', [3, 4, 5]],
     ['a broken pair beside a meld', '123m 456p 789s E pon:RRR +S', [9, 13]],
+    ['a broken sequence that holds a second pair', '122m 567m 345p 22s 67s +8s', [0, 1, 2]],
+    ['a broken sequence after the pair', '22m 567m 345p 122s 67s +8s', [8, 9, 10]],
+    ['a broken triplet of honors', '22m 567m 345p EES 67s +8s', [8, 9, 10]],
+    ['a broken sequence in the suit of the pair', '122m 88m 345p 123s 67s +8s', [0, 1, 2]],
+    ['a broken sequence that touches a complete one', '124m 567m 345p 22s 67s +8s', [0, 1, 2]],
     ['six pairs', '1144m 2277p 3399s E +S', [12, 13]],
     ['twelve orphans and a pair', '119m 19p 19s E S W N Wh 5p +R', [12]],
   ])('marks the leftover tiles of %s', (_description, notation, tileIdx) => {

@@ -1,32 +1,45 @@
-import { countTiles, listHandTiles, TILE_INFO, type TileCounts } from '../tiles';
+import { countTiles, listHandTiles, RANKS, TILE_CODES, TILE_INFO, type TileCounts } from '../tiles';
 import type { Hand } from '../types';
 import { ORPHAN_ORDINALS, PATTERNS_BY_ORDINAL } from '../winShapes';
 
-function selectShortest(lists: number[][]): number[] {
-  return lists.reduce((shortest, list) => (list.length < shortest.length ? list : shortest));
+/** The distance between two tiles of different suits. It exceeds any distance within a suit. */
+const CROSS_SUIT_DISTANCE = RANKS.length;
+
+function calculateDistance(lowerOrdinal: number, higherOrdinal: number): number {
+  const isSameSuit =
+    TILE_INFO[TILE_CODES[lowerOrdinal]].suit === TILE_INFO[TILE_CODES[higherOrdinal]].suit;
+  return isSameSuit ? higherOrdinal - lowerOrdinal : CROSS_SUIT_DISTANCE;
 }
 
-/** Returns the ordinals that remain after removing sets and one pair, or null if over `maxCount`. */
-function searchLeftovers(counts: TileCounts, hasPair: boolean, maxCount: number): number[] | null {
+/** Sums the distances between adjacent `ordinals`, which must be sorted. */
+function calculateSpread(ordinals: number[]): number {
+  return ordinals
+    .slice(1)
+    .reduce((sum, ordinal, index) => sum + calculateDistance(ordinals[index], ordinal), 0);
+}
+
+/** Of equally many leftovers, those that are closest together are most likely the broken set. */
+function compareLeftovers(first: number[], second: number[]): number {
+  return first.length - second.length || calculateSpread(first) - calculateSpread(second);
+}
+
+/** Returns each list of at most `maxCount` ordinals that remains after removing sets and a pair. */
+function searchLeftovers(counts: TileCounts, hasPair: boolean, maxCount: number): number[][] {
   const ordinal = counts.findIndex(count => count > 0);
   if (ordinal === -1) {
-    return [];
+    return [[]];
   }
   const { triplet, sequence, pair } = PATTERNS_BY_ORDINAL[ordinal];
-  for (const pattern of hasPair ? [triplet, sequence] : [triplet, sequence, pair]) {
+  const patterns = hasPair ? [triplet, sequence] : [triplet, sequence, pair];
+  const listsWithoutTile = patterns.flatMap(pattern => {
     const remainingCounts = pattern && removeTiles(counts, pattern.ordinals);
-    if (remainingCounts?.every(count => count >= 0)) {
-      const leftovers = searchLeftovers(remainingCounts, hasPair || pattern === pair, maxCount);
-      if (leftovers) {
-        return leftovers;
-      }
-    }
-  }
-  if (maxCount === 0) {
-    return null;
-  }
-  const otherLeftovers = searchLeftovers(removeTiles(counts, [ordinal]), hasPair, maxCount - 1);
-  return otherLeftovers && [ordinal, ...otherLeftovers];
+    return remainingCounts && Math.min(...remainingCounts) >= 0
+      ? searchLeftovers(remainingCounts, hasPair || pattern === pair, maxCount)
+      : [];
+  });
+  const remainderLists =
+    maxCount > 0 ? searchLeftovers(removeTiles(counts, [ordinal]), hasPair, maxCount - 1) : [];
+  return [...listsWithoutTile, ...remainderLists.map(ordinals => [ordinal, ...ordinals])];
 }
 
 function removeTiles(counts: TileCounts, ordinals: readonly number[]): TileCounts {
@@ -41,8 +54,9 @@ function expandCounts(counts: TileCounts): number[] {
   return counts.flatMap((count, ordinal) => new Array<number>(count).fill(ordinal));
 }
 
-function findStandardLeftovers(counts: TileCounts, maxCount: number = 0): number[] {
-  return searchLeftovers(counts, false, maxCount) ?? findStandardLeftovers(counts, maxCount + 1);
+function findStandardLeftovers(counts: TileCounts, maxCount: number = 0): number[][] {
+  const leftoverLists = searchLeftovers(counts, false, maxCount);
+  return leftoverLists.length > 0 ? leftoverLists : findStandardLeftovers(counts, maxCount + 1);
 }
 
 function findSevenPairsLeftovers(counts: TileCounts): number[] {
@@ -59,13 +73,14 @@ function findOrphansLeftovers(counts: TileCounts): number[] {
 export function findLeftoverTiles(hand: Hand): number[] {
   const looseTiles = [...hand.concealed, hand.winTile];
   const counts = countTiles(looseTiles);
-  const candidates = [findStandardLeftovers(counts)];
+  const candidates = findStandardLeftovers(counts);
   if (hand.melds.length === 0) {
     candidates.push(findSevenPairsLeftovers(counts), findOrphansLeftovers(counts));
   }
   const winTileIndex = listHandTiles(hand).length - 1;
   const unmarkedOrdinals: (number | null)[] = looseTiles.map(tile => TILE_INFO[tile.code].ordinal);
-  return selectShortest(candidates)
+  const [leftoverOrdinals] = candidates.sort(compareLeftovers);
+  return leftoverOrdinals
     .map(ordinal => {
       const index = unmarkedOrdinals.lastIndexOf(ordinal);
       unmarkedOrdinals[index] = null;
