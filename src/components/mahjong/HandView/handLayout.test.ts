@@ -38,3 +38,15 @@ it('limits the tile width to maxTileWidth on a wide screen', () => {
 
   expect(tileWidth).toBe(36);
 });
+
+it('shrinks the tiles until the 12 unpaired tiles of thirteen orphans fit in one row', () => {
+  const orphans = { tileIdx: [...Array(12).keys()] };
+
+  const { tileWidth } = calculateHandLayout([orphans, PAIR], {
+    width: 300,
+    maxTileWidth: 36,
+    preferredRowCount: 2,
+  });
+
+  expect(tileWidth).toBe(24);
+});

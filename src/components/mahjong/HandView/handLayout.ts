@@ -1,5 +1,5 @@
 import type { MeldType } from '../../../scoring/types';
-import { getGroupWidth } from '../TileGroup/tileGroupLayout';
+import { getGroupWidth, TILE_GAP } from '../TileGroup/tileGroupLayout';
 
 export const SET_GAP = 5;
 
@@ -47,11 +47,9 @@ export function calculateHandLayout(
   limits: HandLayoutLimits,
 ): HandLayout {
   const { width, maxTileWidth, preferredRowCount } = limits;
-  for (
-    let tileWidth = Math.max(maxTileWidth, MIN_TILE_WIDTH);
-    tileWidth >= MIN_TILE_WIDTH;
-    tileWidth -= 0.5
-  ) {
+  const fittingWidths = sets.map(set => Math.floor(width / set.tileIdx.length) - TILE_GAP);
+  const initialTileWidth = Math.max(MIN_TILE_WIDTH, Math.min(maxTileWidth, ...fittingWidths));
+  for (let tileWidth = initialTileWidth; tileWidth >= MIN_TILE_WIDTH; tileWidth -= 0.5) {
     const rows = wrapSets(sets, width, tileWidth);
     if (rows.length <= preferredRowCount) {
       return { tileWidth, rows };
