@@ -40,3 +40,12 @@ it("removes 5,000 keys within SQLite's parameter limit", async () => {
 
   expect(rows.size).toBe(0);
 });
+
+it('starts no further batch after a removal fails', async () => {
+  const removeMany = jest.fn().mockRejectedValue(new Error('disk I/O error'));
+  createAsyncStorage.mockReturnValue({ removeMany });
+
+  await expect(createKeyValueStorage().removeMany(KEYS)).rejects.toThrow('disk I/O error');
+
+  expect(removeMany).toHaveBeenCalledTimes(1);
+});

@@ -27,7 +27,10 @@ export function createKeyValueStorage(): KeyValueStorage {
       return Object.assign({}, ...results);
     },
     async removeMany(keys) {
-      await Promise.all(splitIntoBatches(keys).map(batch => database.removeMany(batch)));
+      // Sequential, so that no batch is still running when the caller handles a rejection.
+      for (const batch of splitIntoBatches(keys)) {
+        await database.removeMany(batch);
+      }
     },
   };
 }
