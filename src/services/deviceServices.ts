@@ -48,6 +48,7 @@ export interface CameraHandle {
 }
 
 export interface CameraPreviewProps {
+  /** Holds null while the camera is not running. */
   ref: Ref<CameraHandle>;
   isActive: boolean;
   isTorchOn: boolean;

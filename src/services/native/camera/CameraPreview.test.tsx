@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useEffect, useImperativeHandle } from 'react';
-import { AppState, Dimensions } from 'react-native';
+import { createRef, useEffect, useImperativeHandle } from 'react';
+import { AppState, Dimensions, Platform } from 'react-native';
 import { Camera, getDefaultCameraDevice } from 'react-native-vision-camera';
 
 import CameraPreview from './CameraPreview';
@@ -30,9 +30,9 @@ async function emitCameraEvent(propName, payload) {
   await act(async () => cameraProps[propName](payload));
 }
 
-async function renderPreview({ isTorchOn = false } = {}) {
+async function renderPreview({ isTorchOn = false, ref = null } = {}) {
   const callbacks = { onReady: jest.fn(), onUnavailable: jest.fn() };
-  render(<CameraPreview ref={null} isActive isTorchOn={isTorchOn} {...callbacks} />);
+  render(<CameraPreview ref={ref} isActive isTorchOn={isTorchOn} {...callbacks} />);
   await act(async () => {
     fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
   });
@@ -42,6 +42,7 @@ async function renderPreview({ isTorchOn = false } = {}) {
 beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(console, 'warn').mockReturnValue();
+  jest.replaceProperty(Platform, 'OS', 'ios');
   AppState.currentState = 'active';
   setWindowSize(390, 844);
   Camera.mockImplementation(FakeCamera);
@@ -84,6 +85,35 @@ describe('availability', () => {
   });
 });
 
+describe('capture handle', () => {
+  it('is null before the session has started', async () => {
+    const ref = createRef();
+
+    await renderPreview({ ref });
+
+    expect(ref.current).toBeNull();
+  });
+
+  it('is set while the session runs', async () => {
+    const ref = createRef();
+    await renderPreview({ ref });
+
+    await emitCameraEvent('onStarted');
+
+    expect(ref.current).toHaveProperty('capturePhoto');
+  });
+
+  it('is null after the session has stopped', async () => {
+    const ref = createRef();
+    await renderPreview({ ref });
+    await emitCameraEvent('onStarted');
+
+    await emitCameraEvent('onStopped');
+
+    expect(ref.current).toBeNull();
+  });
+});
+
 describe('torch', () => {
   it('is switched only after the session has started', async () => {
     await renderPreview({ isTorchOn: true });
@@ -114,12 +144,21 @@ describe('torch', () => {
 });
 
 describe('session', () => {
-  it('mounts again after the window rotates', async () => {
+  it('mounts again after the window rotates on iOS', async () => {
     await renderPreview();
 
     act(() => setWindowSize(844, 390));
 
     expect(recordMount).toHaveBeenCalledTimes(2);
+  });
+
+  it('stays mounted when the window rotates on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await renderPreview();
+
+    act(() => setWindowSize(844, 390));
+
+    expect(recordMount).toHaveBeenCalledTimes(1);
   });
 
   it('mounts only after the app becomes active', async () => {

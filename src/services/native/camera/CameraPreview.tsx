@@ -5,17 +5,13 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
-import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getDefaultCameraDevice, type CameraDevice } from 'react-native-vision-camera';
 
+import { getIsForeground, subscribeToAppState } from '../../appState';
 import type { CameraPreviewProps } from '../../deviceServices';
 import CameraSession from './CameraSession';
 import type { Size } from './photoGeometry';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Unlike the library's useCameraDevice, this distinguishes "no camera" from "still loading". */
 function useBackCamera(onUnavailable: () => void): CameraDevice | undefined {
@@ -43,14 +39,16 @@ function useBackCamera(onUnavailable: () => void): CameraDevice | undefined {
 export default function CameraPreview(props: CameraPreviewProps): ReactElement {
   const device = useBackCamera(props.onUnavailable);
   const [viewSize, setViewSize] = useState<Size>();
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  const isForeground = useSyncExternalStore(subscribeToAppState, getIsForeground);
   const windowSize = useWindowDimensions();
   const orientation = windowSize.width > windowSize.height ? 'landscape' : 'portrait';
+  // An Android session follows the display, and its teardown unbinds every session in the process.
+  const sessionKey = Platform.OS === 'ios' ? orientation : undefined;
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={event => setViewSize(event.nativeEvent.layout)}>
-      {device && viewSize && appState === 'active' && (
-        <CameraSession key={orientation} {...props} device={device} viewSize={viewSize} />
+      {device && viewSize && isForeground && (
+        <CameraSession key={sessionKey} {...props} device={device} viewSize={viewSize} />
       )}
     </View>
   );

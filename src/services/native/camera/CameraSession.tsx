@@ -34,10 +34,12 @@ export default function CameraSession({
     containerFormat: 'jpeg',
   });
 
-  useImperativeHandle(ref, () => ({ capturePhoto: () => captureJpeg(photoOutput, viewSize) }), [
-    photoOutput,
-    viewSize,
-  ]);
+  // On iOS, a capture from a configured but stopped session raises an uncaught native exception.
+  useImperativeHandle(
+    isRunning ? ref : null,
+    () => ({ capturePhoto: () => captureJpeg(photoOutput, viewSize) }),
+    [photoOutput, viewSize],
+  );
 
   // Not the torchMode prop: it is also applied to a stopped camera, which Android rejects, and the
   // rejection reaches onError as if the session had failed.
