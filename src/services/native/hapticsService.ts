@@ -1,16 +1,15 @@
-import { impact, trigger, type HapticOptions } from 'react-native-haptic-feedback';
+import { trigger, type HapticFeedbackTypes } from 'react-native-haptic-feedback';
 
 import type { HapticEvent, HapticsService } from '../deviceServices';
 
 const MIN_SELECTION_INTERVAL_MS = 45;
-const SELECTION_INTENSITY = 0.3;
-const CONFIRMATION_INTENSITY = 0.65;
-const HAPTIC_OPTIONS: HapticOptions = { ignoreAndroidSystemSettings: false };
 
-const HAPTIC_EFFECTS: Record<HapticEvent, () => void> = {
-  selection: () => impact('selection', SELECTION_INTENSITY, HAPTIC_OPTIONS),
-  confirmation: () => impact('impactMedium', CONFIRMATION_INTENSITY, HAPTIC_OPTIONS),
-  rejection: () => trigger('notificationError', HAPTIC_OPTIONS),
+// Android plays these types through performHapticFeedback, which follows the touch feedback
+// setting. The library's impact and notification types drive the vibrator directly.
+const FEEDBACK_TYPES: Record<HapticEvent, keyof typeof HapticFeedbackTypes> = {
+  selection: 'virtualKey',
+  confirmation: 'longPress',
+  rejection: 'reject',
 };
 
 export function createHapticsService(): HapticsService {
@@ -27,7 +26,7 @@ export function createHapticsService(): HapticsService {
         }, MIN_SELECTION_INTERVAL_MS);
       }
       // Deferred so that the native call does not delay the render caused by the same press.
-      setTimeout(HAPTIC_EFFECTS[event], 0);
+      setTimeout(() => trigger(FEEDBACK_TYPES[event]), 0);
     },
   };
 }
