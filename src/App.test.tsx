@@ -38,3 +38,21 @@ describe('after a render error', () => {
     expect(screen.getByRole('heading', { name: 'Nanten' })).toBeOnTheScreen();
   });
 });
+
+it('restores portrait after a render error on Camera', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const setOrientationLock = jest.fn();
+  const { camera } = createFakeServices();
+  const Preview = jest.fn(props => <camera.Preview {...props} />);
+  await renderApp({
+    route: { name: 'Camera' },
+    services: { orientation: { setOrientationLock }, camera: { ...camera, Preview } },
+  });
+  Preview.mockImplementation(() => {
+    throw new Error('Preview failed to render');
+  });
+
+  fireEvent.press(screen.getByRole('switch'));
+
+  expect(setOrientationLock.mock.calls.slice(-2)).toEqual([['landscape'], ['portrait']]);
+});

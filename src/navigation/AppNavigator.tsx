@@ -50,6 +50,9 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
     }
   }, [orientation, orientationLock, isForeground]);
 
+  // A render error unmounts the navigator, and the recovery screen is portrait.
+  useEffect(() => () => orientation.setOrientationLock('portrait'), [orientation]);
+
   function updateOrientationLock(): void {
     const routeName = navigationRef.getCurrentRoute()?.name ?? 'Home';
     setOrientationLock(FULL_SCREEN_ORIENTATIONS[routeName] ?? 'portrait');

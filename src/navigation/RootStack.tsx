@@ -29,8 +29,8 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   animation: 'ios_from_right',
 };
 const ROTATING_SCREEN_OPTIONS: NativeStackNavigationOptions = { animation: 'fade' };
-// From iOS 26 a right swipe anywhere closes the screen, which would replace the page swipe.
-const PAGED_SCREEN_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+// From iOS 26 a right swipe anywhere closes the screen, which would override a page or row swipe.
+const SWIPEABLE_SCREEN_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
 
 function RootStack(): ReactElement {
   return (
@@ -45,11 +45,11 @@ function RootStack(): ReactElement {
         component={TableDisplay}
         options={ROTATING_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="History" component={History} />
+      <Stack.Screen name="History" component={History} options={SWIPEABLE_SCREEN_OPTIONS} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Learn" component={Learn} />
       <Stack.Screen name="Lessons" component={Lessons} />
-      <Stack.Screen name="Lesson" component={Lesson} options={PAGED_SCREEN_OPTIONS} />
+      <Stack.Screen name="Lesson" component={Lesson} options={SWIPEABLE_SCREEN_OPTIONS} />
       <Stack.Screen name="Encyclopedia" component={Encyclopedia} />
       <Stack.Screen name="YakuDetail" component={YakuDetail} />
       <Stack.Screen name="ScoreTable" component={ScoreTable} />
