@@ -19,6 +19,7 @@ export default function AppText({
   color = colors.text,
   isCentered = false,
   isLatin = variant === 'score' || variant === 'figure',
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -27,6 +28,8 @@ export default function AppText({
 
   return (
     <Text
+      // React Native maps aria-live on View but not on Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[variantStyles[variant], { color }, isCentered && styles.centered, style]}
       {...textProps}
