@@ -1,7 +1,10 @@
 import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage';
 import { generateEntries } from '../../../dev/testing/historyEntries';
+import { LESSON_IDS } from '../../data/lessons';
 import { listHandTiles } from '../../scoring/tiles';
 import { createLessonProgressStore } from '../lessonProgressStore';
+import { PERSISTED_KEYS } from '../persistedKeys';
+import { createQuotaStore } from '../quotaStore';
 import { createSettingsStore } from '../settingsStore';
 import fixture from './formatV1.fixture.json';
 import { parseEntry, serializeEntry } from './historyEntry';
@@ -20,6 +23,10 @@ async function loadEntries() {
   return (await createHistoryRepository(storage).readFirstPage()).entries;
 }
 
+it.each(Object.values(PERSISTED_KEYS))('has a value for the key "%s"', key => {
+  expect(Object.keys(fixture)).toContainEqual(expect.stringMatching(`^${key}`));
+});
+
 it('opens every setting', async () => {
   expect(await loadState(createSettingsStore)).toMatchObject({
     rules: {
@@ -36,11 +43,17 @@ it('opens every setting', async () => {
   });
 });
 
-it('opens the lesson progress', async () => {
-  expect((await loadState(createLessonProgressStore)).completedLessonIds).toEqual([
-    'calls',
-    'dora',
-  ]);
+it('opens the progress of all five lessons', async () => {
+  const { completedLessonIds } = await loadState(createLessonProgressStore);
+
+  expect(LESSON_IDS.filter(lessonId => completedLessonIds.includes(lessonId))).toHaveLength(5);
+});
+
+it('opens the quota with its undelivered bonus', async () => {
+  expect(await loadState(createQuotaStore)).toMatchObject({
+    quota: { date: '2027-01-03', used: 30, bonusGranted: 10, adsWatched: 2 },
+    pendingBonus: { date: '2027-01-03', adSequenceNumber: 3 },
+  });
 });
 
 it('opens every field of every history entry', async () => {
