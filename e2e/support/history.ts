@@ -4,7 +4,7 @@ const SWIPE_DISTANCE = 140;
 
 /** Locates the mounted History rows, or only those worth `points`, such as "1,300". */
 export function getHistoryRows(page: Page, points: string = '[\\d,]+'): Locator {
-  return page.getByRole('button', { name: new RegExp(`, ${points} points, \\d\\d:\\d\\d`) });
+  return page.getByRole('button', { name: new RegExp(`, ${points} points, \\d+:\\d\\d`) });
 }
 
 export function getDeleteButton(page: Page): Locator {

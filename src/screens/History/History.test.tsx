@@ -13,7 +13,8 @@ const ENTRY = {
   ...createEntry(createScoredDraft()),
   createdAt: new Date('2026-01-03T20:41').toISOString(),
 };
-const ROW_NAME = 'Riichi +1, 2,000 points, 20:41 · 30 fu · 2 han, Picked by hand';
+// The time format follows the locale of the process.
+const ROW_NAME = /^Riichi \+1, 2,000 points, (20|8).41.* · 30\sfu · 2\shan, Picked by hand$/;
 
 let storage;
 

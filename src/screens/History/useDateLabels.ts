@@ -2,24 +2,32 @@ import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useLanguage } from '../../localization/LanguageContext';
-import { createDateLabels, type DateLabels } from './dateLabels';
-import { getDayStart } from './historyItems';
+import { createDateLabels, getDayStart, type DateLabels } from './dateLabels';
 
-/** Returns new labels when the local day changes, so "Today" stays correct past midnight. */
+/**
+ * Returns new labels at local midnight and on each return to the foreground, because the date,
+ * time zone and region can all change in the background.
+ */
 export function useDateLabels(): DateLabels {
   const language = useLanguage();
-  const [todayStart, setTodayStart] = useState(() => getDayStart(Date.now()));
+  const [currentTime, setCurrentTime] = useState(Date.now);
 
   useEffect(() => {
-    const updateTodayStart = (): void => setTodayStart(getDayStart(Date.now()));
-    const timer = setTimeout(updateTodayStart, getDayStart(todayStart, 1) - Date.now());
-    // Timers pause in the background.
-    const subscription = AppState.addEventListener('change', updateTodayStart);
+    const midnightDelayMs = getDayStart(currentTime, 1) - Date.now();
+    const timer = setTimeout(() => setCurrentTime(Date.now()), midnightDelayMs);
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        setCurrentTime(Date.now());
+      }
+    });
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [todayStart]);
+  }, [currentTime]);
 
-  return useMemo(() => createDateLabels(language, todayStart), [language, todayStart]);
+  return useMemo(() => {
+    const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+    return createDateLabels({ language, deviceLocale, currentTime });
+  }, [language, currentTime]);
 }

@@ -3,11 +3,10 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import type { Swipeable } from 'react-native-gesture-handler';
 
-import AppText from '../../../components/ui/AppText/AppText';
 import FadeIn from '../../../components/ui/FadeIn/FadeIn';
+import SectionHeading from '../../../components/ui/SectionHeading/SectionHeading';
 import type { HistoryEntry } from '../../../store/history/historyEntry';
 import { useHistoryStore } from '../../../store/StoresContext';
-import { colors } from '../../../styles/theme';
 import EntryRow from '../EntryRow/EntryRow';
 import { createHistoryItems, type HistoryItem } from '../historyItems';
 import { useDateLabels } from '../useDateLabels';
@@ -31,7 +30,7 @@ function HistoryList({ entries }: HistoryListProps): ReactElement {
   const loadNextPage = useHistoryStore(state => state.loadNextPage);
   const deleteEntry = useHistoryStore(state => state.deleteEntry);
   const openRowRef = useRef<Swipeable>(null);
-  const items = useMemo(() => createHistoryItems(entries), [entries]);
+  const items = useMemo(() => createHistoryItems(entries, dateLabels), [entries, dateLabels]);
 
   const openEntry = useCallback(
     ({ hand, context, rules, result, source }: HistoryEntry) =>
@@ -42,14 +41,7 @@ function HistoryList({ entries }: HistoryListProps): ReactElement {
   const renderItem = useCallback<ListRenderItem<HistoryItem>>(
     ({ item }) =>
       item.type === 'day' ? (
-        <AppText
-          role="heading"
-          variant="label"
-          color={colors.sectionLabel}
-          style={styles.dayHeader}
-        >
-          {dateLabels.formatDay(item.dayStart)}
-        </AppText>
+        <SectionHeading title={item.title} style={styles.dayHeader} />
       ) : (
         <EntryRow
           entry={item.entry}
