@@ -52,21 +52,23 @@ export default function EntryCard({
       onPress={onPress}
     >
       <Card style={styles.card}>
-        <View style={styles.summary}>
-          <View style={styles.description}>
-            <AppText variant="heading">{yaku}</AppText>
-            <View style={styles.details}>
-              <Icon icon={SOURCE_ICONS[entry.source]} size={14} color={colors.textSecondary} />
-              <AppText variant="caption" color={colors.textSecondary} style={styles.detailsText}>
-                {details}
-              </AppText>
-            </View>
+        <View>
+          <View style={styles.summary}>
+            <AppText variant="heading" style={styles.flexibleText}>
+              {yaku}
+            </AppText>
+            <AppText variant="figure" color={colors.accent}>
+              {points}
+            </AppText>
           </View>
-          <AppText variant="figure" color={colors.accent}>
-            {points}
-          </AppText>
+          <View style={styles.details}>
+            <Icon icon={SOURCE_ICONS[entry.source]} size={14} color={colors.textSecondary} />
+            <AppText variant="caption" color={colors.textSecondary} style={styles.flexibleText}>
+              {details}
+            </AppText>
+          </View>
         </View>
-        <HandThumbnail hand={hand} maxWidth={cardContentWidth} />
+        <HandThumbnail hand={hand} width={cardContentWidth} />
       </Card>
     </AppPressable>
   );

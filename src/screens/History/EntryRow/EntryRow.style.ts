@@ -17,9 +17,8 @@ export default StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.destructive,
   },
-  card: { paddingVertical: spacing.md },
+  card: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  description: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  detailsText: { flex: 1 },
+  flexibleText: { flex: 1 },
 });

@@ -1,16 +1,10 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import {
-  getFacePaths,
-  TILE_BODY_LAYERS,
-  TILE_CORNER_RADIUS,
-  TILE_VIEW_BOX,
-} from '../../../assets/tiles/tileArt';
+import { TILE_BODY_LAYERS, TILE_CORNER_RADIUS, TILE_VIEW_BOX } from '../../../assets/tiles/tileArt';
 import type { Hand } from '../../../scoring/types';
 import { calculateThumbnailLayout } from './thumbnailLayout';
-
-const MAX_TILE_WIDTH = 30;
+import TileFaces from './TileFaces';
 
 function getBodyPath(x: number, { y, height }: { y: number; height: number }): string {
   const radius = TILE_CORNER_RADIUS;
@@ -28,25 +22,22 @@ function getBodyPath(x: number, { y, height }: { y: number; height: number }): s
 
 interface HandThumbnailProps {
   hand: Hand;
-  maxWidth: number;
+  width: number;
 }
 
 /**
  * Draws the whole hand in one SVG, with one path per body layer. HandView mounts about five times
  * as many views, which is too slow for a list of hands.
  */
-function HandThumbnail({ hand, maxWidth }: HandThumbnailProps): ReactElement {
-  const { positions, width } = calculateThumbnailLayout(hand);
+function HandThumbnail({ hand, width }: HandThumbnailProps): ReactElement {
+  const { positions, viewBoxWidth } = calculateThumbnailLayout(hand);
   const { height } = TILE_VIEW_BOX;
-  const scale = Math.min(maxWidth / width, MAX_TILE_WIDTH / TILE_VIEW_BOX.width);
+  const scale = width / viewBoxWidth;
   // The faces are most of a row's cost, so a new row mounts them after its first frame.
   const hasFaces = useDeferredValue(true, false);
-  const facePaths = positions.flatMap(({ tile, x }) =>
-    getFacePaths(tile).map(path => ({ ...path, x })),
-  );
 
   return (
-    <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+    <Svg width={width} height={height * scale} viewBox={`0 0 ${viewBoxWidth} ${height}`}>
       {TILE_BODY_LAYERS.map(layer => (
         <Path
           key={layer.y}
@@ -54,11 +45,7 @@ function HandThumbnail({ hand, maxWidth }: HandThumbnailProps): ReactElement {
           fill={layer.fill}
         />
       ))}
-      {hasFaces &&
-        facePaths.map(({ d, fill, x }, index) => (
-          // react-native-svg runs a translate, unlike a matrix, through its string parser.
-          <Path key={index} d={d} fill={fill} transform={[1, 0, 0, 1, x, 0]} />
-        ))}
+      {hasFaces && <TileFaces positions={positions} tileWidth={TILE_VIEW_BOX.width * scale} />}
     </Svg>
   );
 }

@@ -6,14 +6,19 @@ import type { Hand, Tile } from '../../../scoring/types';
 const TILE_GAP = 3;
 const GROUP_GAP = 15;
 
+export interface TilePosition {
+  tile: Tile;
+  x: number;
+}
+
 interface ThumbnailLayout {
-  positions: { tile: Tile; x: number }[];
-  width: number;
+  positions: TilePosition[];
+  viewBoxWidth: number;
 }
 
 /** Lays out one row: the concealed tiles, each meld, then the winning tile. */
 export function calculateThumbnailLayout({ concealed, melds, winTile }: Hand): ThumbnailLayout {
-  const positions: ThumbnailLayout['positions'] = [];
+  const positions: TilePosition[] = [];
   let x = 0;
   for (const group of [concealed, ...melds.map(meld => meld.tiles), [winTile]]) {
     for (const tile of [...group].sort(compareTiles)) {
@@ -22,5 +27,5 @@ export function calculateThumbnailLayout({ concealed, melds, winTile }: Hand): T
     }
     x += GROUP_GAP - TILE_GAP;
   }
-  return { positions, width: x - GROUP_GAP };
+  return { positions, viewBoxWidth: x - GROUP_GAP };
 }
