@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -14,17 +15,30 @@ export default function ListFooter(): ReactElement {
   const isFullyLoaded = useHistoryStore(state => state.history?.unloadedKeys.length === 0);
   const loadNextPage = useHistoryStore(state => state.loadNextPage);
 
+  if (hasReadError) {
+    return (
+      <View style={styles.footer}>
+        <AppText role="alert" variant="bodyStrong" isCentered>
+          {t('history.pageFailed')}
+        </AppText>
+        <Button
+          label={t('history.retry')}
+          icon={RotateCw}
+          variant="secondary"
+          isCompact
+          onPress={loadNextPage}
+        />
+      </View>
+    );
+  }
   return (
     <View style={styles.footer}>
-      {hasReadError || isFullyLoaded ? (
+      {isFullyLoaded ? (
         <AppText variant="caption" color={colors.textSecondary} isCentered>
-          {t(hasReadError ? 'history.pageFailed' : 'history.swipeHint')}
+          {t('history.swipeHint')}
         </AppText>
       ) : (
         <ActivityIndicator color={colors.textSecondary} aria-label={t('history.loading')} />
-      )}
-      {hasReadError && (
-        <Button label={t('history.retry')} variant="secondary" isCompact onPress={loadNextPage} />
       )}
     </View>
   );
