@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { access, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { tileSchema } from '../../../src/protocol/scan';
@@ -26,5 +26,7 @@ export async function readLabels(directory: string): Promise<PhotoLabel[]> {
   if (labels.length === 0) {
     throw new Error(`${LABELS_FILE_NAME} has 0 photos; expected at least 1`);
   }
+  // A missing photo must fail the command before the first paid vision call.
+  await Promise.all(labels.map(label => access(path.join(directory, label.file))));
   return labels;
 }

@@ -15,8 +15,8 @@ beforeAll(async () => {
 });
 afterAll(() => rm(directory, { recursive: true }));
 
-function createLabel(notation) {
-  return JSON.stringify({ file: 'hand.jpg', tiles: parseTiles(notation) });
+function createLabel(notation, file = 'hand.jpg') {
+  return JSON.stringify({ file, tiles: parseTiles(notation) });
 }
 
 async function runEvaluation(lines) {
@@ -39,6 +39,13 @@ it('continues after a failed vision call', async () => {
   const { stdout } = await runEvaluation([createLabel('123m'), createLabel('123m')]);
 
   expect(stdout).toContain('Failed calls: 50.0% (1 of 2)');
+});
+
+it('reports a missing photo before any vision call', async () => {
+  const { stderr } = await runEvaluation([createLabel('123m'), createLabel('123m', 'missing.jpg')]);
+
+  expect(stderr).toContain('missing.jpg');
+  expect(vision.handleRequest).toHaveBeenCalledTimes(0);
 });
 
 it('names the line of an invalid label', async () => {
