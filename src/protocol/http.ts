@@ -29,6 +29,7 @@ export const deviceHeadersSchema = z.object({
 export const ERROR_STATUS_CODES = {
   bad_request: 400,
   not_found: 404,
+  request_timeout: 408,
   scan_in_flight: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,

@@ -2,6 +2,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { RelayConfiguration } from '../configuration';
 import { describeError } from '../describeError';
 import { RelayError } from '../RelayError';
+import { sendConnectionError } from './sendConnectionError';
 import { sendError } from './sendError';
 
 const MAX_JSON_BODY_BYTES = 1024;
@@ -38,14 +39,16 @@ export function createServer(
   deadlineMs: number,
   logStream?: LogStream,
 ): FastifyInstance {
-  const server = Fastify({
+  const server: FastifyInstance = Fastify({
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: TRUSTED_PROXIES,
     // Node enforces requestTimeout only at a connection check, and never before headersTimeout.
     requestTimeout: deadlineMs,
     http: { headersTimeout: deadlineMs, connectionsCheckingInterval: CONNECTION_CHECK_INTERVAL_MS },
-    // Fastify's own 503 does not have the protocol's error body.
+    // Fastify's defaults for these three options do not send the protocol's error body.
     return503OnClosing: false,
+    frameworkErrors: sendError,
+    clientErrorHandler: (error, socket) => sendConnectionError(error, socket, server.log),
     logger: {
       level: LOG_LEVEL,
       stream: logStream,

@@ -3,14 +3,14 @@ import { ERROR_STATUS_CODES, type ErrorCode, type ErrorResponse } from '../../..
 import { describeError } from '../describeError';
 import { RelayError } from '../RelayError';
 
-const BODY_PARSER_ERROR_CODES: ErrorCode[] = [
+const PARSER_ERROR_CODES: ErrorCode[] = [
   'bad_request',
   'payload_too_large',
   'unsupported_media_type',
 ];
 
 function convertError(error: FastifyError): RelayError {
-  const parserErrorCode = BODY_PARSER_ERROR_CODES.find(
+  const parserErrorCode = PARSER_ERROR_CODES.find(
     code => ERROR_STATUS_CODES[code] === error.statusCode,
   );
   return parserErrorCode

@@ -54,6 +54,14 @@ it('releases the slot of an abandoned upload', async () => {
   expect((await client.postScan()).status).toBe(200);
 });
 
+it('releases the slot of a stalled upload at the deadline', async () => {
+  const client = createTestClient(await fixture.startRelay({}, { deadlineMs: 500 }));
+
+  await once(client.startUpload(), 'response');
+
+  expect((await client.postScan({ data: Buffer.from('text') })).status).toBe(415);
+});
+
 describe('MAX_VISION_CALLS_PER_DAY', () => {
   let relay;
 

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { json } from 'node:stream/consumers';
 import { createImage, createJpeg } from '../../../dev/relay/testing/createJpeg';
 import { setUpRelayFixture } from '../../../dev/relay/testing/relayFixture';
 import { createTestClient } from '../../../dev/relay/testing/testClient';
@@ -57,7 +58,19 @@ it('ends a stalled upload at the deadline', async () => {
 
   const [response] = await once(createTestClient(relay).startUpload(), 'response');
 
-  expect(response.statusCode).toBe(408);
+  expect([response.statusCode, (await json(response)).error.code]).toEqual([
+    408,
+    'request_timeout',
+  ]);
+});
+
+it.each([
+  ['an invalid escape in the path', { url: '/v1/%zz' }],
+  ['oversized headers', { url: '/v1/quota', headers: { Cookie: 'a'.repeat(17_000) } }],
+])("answers %s with the protocol's 400", async (_title, request) => {
+  const response = await client.sendRequest(request);
+
+  expect([response.status, response.data.error.code]).toEqual([400, 'bad_request']);
 });
 
 it.each([
