@@ -50,5 +50,5 @@ relayTest("an ad after the relay's 429 adds 5 scans", async ({ page, databaseUrl
   await pressShutter(page);
   await getWatchAdButton(page).click();
 
-  await expect(getScanCounter(page)).toHaveText('0 / 20 + 5 bonus scans left');
+  await expect(getScanCounter(page)).toHaveText('5 bonus scans left');
 });

@@ -1,6 +1,9 @@
 import { expect, test } from '@playwright/test';
 
+import { getNextButton, pickTiles } from './support/editor';
 import { openApp } from './support/openApp';
+import { answerQuestions } from './support/questions';
+import { getPaymentHeading } from './support/result';
 import {
   chooseScenario,
   getScanCounter,
@@ -9,6 +12,20 @@ import {
   pressShutter,
   scanHand,
 } from './support/scan';
+import { startTapCounter } from './support/tapCounter';
+
+test('a correct scan takes 9 taps from Home to the score, with dora and ura', async ({ page }) => {
+  await openApp(page);
+  const getTapCount = await startTapCounter(page);
+
+  await scanHand(page);
+  await pickTiles(page, '3p');
+  await getNextButton(page).click();
+  await answerQuestions(page, { hasRiichi: true, uraIndicators: '1s' });
+
+  await expect(getPaymentHeading(page, 'Dealer pays 6,000')).toBeVisible();
+  expect(await getTapCount()).toBe(9);
+});
 
 test('a used scan stays counted after a reload', async ({ page }) => {
   await page.goto('/?quota=lastScan');
@@ -28,7 +45,7 @@ test('a finished ad whose bonus failed is delivered on the next launch', async (
 
   await openApp(page);
 
-  await expect(getScanCounter(page)).toHaveText('0 / 20 + 5 bonus scans left');
+  await expect(getScanCounter(page)).toHaveText('5 bonus scans left');
 });
 
 test('the house ad adds 5 scans when its countdown ends', async ({ page }) => {
@@ -41,7 +58,7 @@ test('the house ad adds 5 scans when its countdown ends', async ({ page }) => {
 
   await page.clock.runFor(15_000);
 
-  await expect(getScanCounter(page)).toHaveText('0 / 20 + 5 bonus scans left');
+  await expect(getScanCounter(page)).toHaveText('5 bonus scans left');
 });
 
 test('Camera hides the banner', async ({ page }) => {

@@ -30,7 +30,7 @@ export function getWatchAdButton(page: Page): Locator {
   return page.getByRole('button', { name: 'Watch ad for +5' });
 }
 
-/** The counter of the top screen: "14 / 20 scans left" or "0 / 20 + 5 bonus scans left". */
+/** The counter of the top screen: "14 / 20 scans left" or "5 bonus scans left". */
 export function getScanCounter(page: Page): Locator {
-  return page.getByText(/\/ 20 .*scans? left$/).filter({ visible: true });
+  return page.getByText(/^\d.* scans? left$/).filter({ visible: true });
 }

@@ -45,10 +45,13 @@ export default function Camera({ navigation }: RouteProps<'Camera'>): ReactEleme
   );
 
   function handleShutter(camera: CameraHandle): void {
-    if (countRemainingScans(quotaStore.getState().quota) > 0) {
+    const { quota, refreshQuota } = quotaStore.getState();
+    if (countRemainingScans(quota) > 0) {
       startScan(camera);
     } else {
       sheet.openSheet({ failure: 'quotaExhausted' });
+      // Resends an undelivered bonus and corrects a stale mirror. Either one closes the sheet.
+      refreshQuota();
     }
   }
 

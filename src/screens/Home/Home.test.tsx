@@ -8,8 +8,9 @@ beforeEach(() => jest.useFakeTimers({ now: ONE_MINUTE_BEFORE_MIDNIGHT }));
 
 it.each([
   [{ used: 6, bonusGranted: 0, adsWatched: 0 }, '14 / 20 scans left'],
-  [{ used: 22, bonusGranted: 5, adsWatched: 1 }, '0 / 20 + 3 bonus scans left'],
-  [{ used: 29, bonusGranted: 10, adsWatched: 2 }, '0 / 20 + 1 bonus scan left'],
+  [{ used: 6, bonusGranted: 5, adsWatched: 1 }, '14 / 20 + 5 bonus scans left'],
+  [{ used: 22, bonusGranted: 5, adsWatched: 1 }, '3 bonus scans left'],
+  [{ used: 29, bonusGranted: 10, adsWatched: 2 }, '1 bonus scan left'],
   [{ used: 35, bonusGranted: 15, adsWatched: 3 }, '0 / 20 scans left'],
 ])('on foreground, shows the relay quota %j as "%s"', async (quota, expectedText) => {
   const { services } = await renderScenario();

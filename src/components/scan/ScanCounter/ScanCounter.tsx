@@ -16,6 +16,16 @@ interface ScanCounterProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function selectCounterFormat(
+  dailyCount: number,
+  bonusCount: number,
+): 'daily' | 'bonus' | 'dailyAndBonus' {
+  if (bonusCount === 0) {
+    return 'daily';
+  }
+  return dailyCount === 0 ? 'bonus' : 'dailyAndBonus';
+}
+
 /** Today's remaining scans. The daily scans are used before the bonus scans. */
 export default function ScanCounter({ style }: ScanCounterProps): ReactElement {
   const dailyCount = useQuotaStore(({ quota }) =>
@@ -28,7 +38,7 @@ export default function ScanCounter({ style }: ScanCounterProps): ReactElement {
       <Icon icon={CameraIcon} size={16} color={colors.accent} />
       <AppText variant="captionStrong" style={pillStyles.label}>
         <Trans
-          i18nKey={bonusCount > 0 ? 'scan.counter.withBonus' : 'scan.counter.daily'}
+          i18nKey={`scan.counter.${selectCounterFormat(dailyCount, bonusCount)}`}
           count={bonusCount}
           values={{ dailyCount, dailyLimit: DAILY_SCAN_LIMIT }}
           components={MARKUP_COMPONENTS}

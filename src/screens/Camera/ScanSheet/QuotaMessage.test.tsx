@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -8,7 +8,7 @@ import {
   setAppState,
 } from '../../../../dev/testing/scanSteps';
 
-const BONUS_COUNTER_TEXT = '0 / 20 + 5 bonus scans left';
+const BONUS_COUNTER_TEXT = '5 bonus scans left';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -63,10 +63,30 @@ it('plays no ad before the sheet has been dismissed', async () => {
   expect(screen.queryByRole('timer')).toBeNull();
 });
 
-it('adds 5 scans after a finished ad', async () => {
-  await startAd({ ad: 'finished' });
+describe('a finished ad', () => {
+  beforeEach(() => startAd({ ad: 'finished' }));
 
-  expect(screen.getByText(BONUS_COUNTER_TEXT)).toBeOnTheScreen();
+  it('adds 5 scans', () => {
+    expect(screen.getByText(BONUS_COUNTER_TEXT)).toBeOnTheScreen();
+  });
+
+  it('is confirmed in the viewfinder', () => {
+    expect(screen.getByText('Bonus scans added')).toBeOnTheScreen();
+  });
+
+  it('hides the zone labels for only 3 seconds', async () => {
+    await advanceTime(3000);
+
+    expect(screen.getByText('Drew it? Put it here')).toBeOnTheScreen();
+  });
+
+  it('is not confirmed again when Camera reopens', async () => {
+    await pressButton('Close');
+
+    await pressButton('Scan hand');
+
+    expect(screen.queryByText('Bonus scans added')).toBeNull();
+  });
 });
 
 describe.each([
@@ -99,6 +119,17 @@ describe('an undelivered bonus', () => {
     await pressButton('Get my 5 scans');
 
     expect(claimBonus).toHaveBeenCalledWith(expect.objectContaining({ adSequenceNumber: 1 }));
+  });
+
+  it('is resent by the shutter', async () => {
+    const { services } = await startAd({ ad: 'finished', bonus: 'failing' });
+    fireEvent(screen.getByText("Today's scans used"), 'requestClose');
+    await finishDismissal();
+    const claimBonus = jest.spyOn(services.quotaClient, 'claimBonus');
+
+    await pressButton('Take photo');
+
+    expect(claimBonus).toHaveBeenCalledTimes(1);
   });
 
   it('closes the sheet when it arrives', async () => {

@@ -1,38 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  BONUS_SCANS_PER_AD,
-  countRemainingAds,
-  countRemainingScans,
-} from '../../../protocol/quota';
-import { useQuotaStore } from '../../../store/StoresContext';
 import type { CameraLayout } from '../cameraLayout';
 import type { ScanPhase } from '../useScan';
 import GuideFrame from './GuideFrame';
 import GuideLabels from './GuideLabels';
 import styles, { getFooterPosition } from './GuideOverlay.style';
 import ScanLine from './ScanLine';
-import StatusCard, { type ScanStatus } from './StatusCard';
+import StatusCard from './StatusCard';
+import { useQuotaStatus } from './useQuotaStatus';
 
 interface GuideOverlayProps {
   layout: CameraLayout;
   phase: ScanPhase;
   onCancel(): void;
-}
-
-function useQuotaStatus(): ScanStatus | null {
-  return useQuotaStore(({ quota, pendingBonus, isRefreshing }) => {
-    const scanCount = countRemainingScans(quota);
-    if (scanCount > 0) {
-      const isBonusUnused = quota.adsWatched > 0 && scanCount === BONUS_SCANS_PER_AD;
-      return isBonusUnused ? 'bonusAdded' : null;
-    }
-    if (pendingBonus) {
-      return isRefreshing ? 'deliveringBonus' : 'undeliveredBonus';
-    }
-    return countRemainingAds(quota) > 0 ? 'noScans' : 'noScansOrAds';
-  });
 }
 
 /** The frame over the preview, with either its labels or a status. */
