@@ -8,18 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import ThreePlayerPill from '../../components/mahjong/ThreePlayerPill/ThreePlayerPill';
-import TileFan from '../../components/mahjong/TileFan/TileFan';
 import ScanCounter from '../../components/scan/ScanCounter/ScanCounter';
-import AppText from '../../components/ui/AppText/AppText';
 import FadeIn from '../../components/ui/FadeIn/FadeIn';
-import Glow from '../../components/ui/Glow/Glow';
 import Screen from '../../components/ui/Screen/Screen';
 import ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { RouteProps } from '../../navigation/routes';
 import { useDraftStore, useSettingsStore } from '../../store/StoresContext';
-import { colors } from '../../styles/theme';
 import styles from './Home.style';
+import HomeBrand from './HomeBrand';
 import HomeMenuItem from './HomeMenuItem';
 
 const MENU_ITEMS = [
@@ -32,7 +29,8 @@ const MENU_ITEMS = [
 
 export default function Home({ navigation }: RouteProps<'Home'>): ReactElement {
   const { t } = useTranslation();
-  const { isCompactHeight } = useScreenLayout();
+  const { isCompactHeight, isLandscape } = useScreenLayout();
+  const hasTwoColumns = isLandscape && isCompactHeight;
   const players = useSettingsStore(state => state.rules.players);
   const prepareManualEntry = useDraftStore(state => state.prepareManualEntry);
 
@@ -45,29 +43,24 @@ export default function Home({ navigation }: RouteProps<'Home'>): ReactElement {
 
   return (
     <Screen>
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.statusRow}>
+      <ScreenScrollView
+        contentContainerStyle={hasTwoColumns ? styles.twoColumnContent : styles.content}
+      >
+        <View style={[styles.statusRow, hasTwoColumns && styles.twoColumnStatusRow]}>
           {players === 3 && <ThreePlayerPill />}
           <ScanCounter />
         </View>
-        <View style={styles.column}>
-          <FadeIn style={styles.brand}>
-            <View>
-              <Glow width={320} height={isCompactHeight ? 180 : 240} />
-              <TileFan notation="1p R 1s" tileWidth={isCompactHeight ? 56 : 78} />
-            </View>
-            <AppText
-              role="heading"
-              variant="score"
-              style={isCompactHeight ? styles.compactName : styles.name}
-            >
-              {t('common.appName')}
-            </AppText>
-            <AppText color={colors.textSecondary} isCentered>
-              {t('home.tagline')}
-            </AppText>
-          </FadeIn>
-          <View style={[styles.menu, isCompactHeight && styles.compactMenu]}>
+        <View style={hasTwoColumns ? styles.twoColumnBody : styles.body}>
+          <View style={hasTwoColumns && styles.brandColumn}>
+            <HomeBrand />
+          </View>
+          <View
+            style={[
+              styles.menu,
+              isCompactHeight && styles.compactMenu,
+              hasTwoColumns && styles.menuColumn,
+            ]}
+          >
             {MENU_ITEMS.map(({ routeName, labelKey, icon }, index) => (
               <FadeIn
                 key={routeName}
