@@ -3,5 +3,9 @@ export function roundUp(value: number, unit: number): number {
 }
 
 export function sumHan(items: readonly { han: number }[]): number {
-  return items.reduce((sum, item) => sum + item.han, 0);
+  let sum = 0;
+  for (let index = 0; index < items.length; index += 1) {
+    sum += items[index].han;
+  }
+  return sum;
 }

@@ -1,6 +1,6 @@
-import type { Decomposition, HandSet, SetKind, WaitKind } from './resultTypes';
+import type { Decomposition, HandSet, SetKind, WaitKind, WinShape } from './resultTypes';
 import { TILE_CODES, TILE_INFO } from './tiles';
-import { NO_TILE, type TileTable } from './tileTable';
+import type { TileTable } from './tileTable';
 import type { Hand, MeldType } from './types';
 import { findPartitions, type SetPattern } from './winShapes';
 
@@ -12,17 +12,27 @@ const MELD_SET_KINDS: Record<MeldType, SetKind> = {
   kan_added: 'kan',
 };
 
+/** Replaces the ordinal of a tile that already belongs to a set. */
+const ASSIGNED = -1;
+
+/** Returns the indexes of the meld that starts at tile index `start`, in tile sort order. */
+function sortMeldTileIndexes(type: MeldType, start: number, ordinals: number[]): number[] {
+  if (type === 'chi') {
+    const lowest = Math.min(ordinals[start], ordinals[start + 1], ordinals[start + 2]);
+    return [
+      ordinals.indexOf(lowest, start),
+      ordinals.indexOf(lowest + 1, start),
+      ordinals.indexOf(lowest + 2, start),
+    ];
+  }
+  return type === 'pon' ? [start, start + 1, start + 2] : [start, start + 1, start + 2, start + 3];
+}
+
 function createMeldSets({ concealed, melds }: Hand, ordinals: number[]): HandSet[] {
-  let end = concealed.length;
-  return melds.map(({ type: meldType, tiles }) => {
-    const start = end;
-    end += tiles.length;
-    const tileIdx = [start, start + 1, start + 2];
-    if (meldType === 'chi') {
-      tileIdx.sort((first, second) => ordinals[first] - ordinals[second]);
-    } else if (meldType !== 'pon') {
-      tileIdx.push(start + 3);
-    }
+  let start = concealed.length;
+  return melds.map(({ type: meldType }) => {
+    const tileIdx = sortMeldTileIndexes(meldType, start, ordinals);
+    start += tileIdx.length;
     return {
       kind: MELD_SET_KINDS[meldType],
       code: TILE_CODES[ordinals[tileIdx[0]]],
@@ -32,37 +42,62 @@ function createMeldSets({ concealed, melds }: Hand, ordinals: number[]): HandSet
   });
 }
 
-/** Gives each pattern its tiles, with the winning tile in `patterns[winSetIndex]`. */
+/** Gives each pattern its tiles. The last pattern that can hold the winning tile takes it. */
 function createConcealedSets(
   patterns: SetPattern[],
-  winSetIndex: number,
-  concealedOrdinals: number[],
-  winTileIndex: number,
+  { concealed }: Hand,
+  handOrdinals: number[],
 ): HandSet[] {
-  const unassignedOrdinals = concealedOrdinals.slice();
+  const unassignedOrdinals = handOrdinals.slice(0, concealed.length);
 
   function assignTile(ordinal: number): number {
     const tileIndex = unassignedOrdinals.indexOf(ordinal);
     if (tileIndex === -1) {
-      return winTileIndex;
+      return handOrdinals.length - 1;
     }
-    unassignedOrdinals[tileIndex] = NO_TILE;
+    unassignedOrdinals[tileIndex] = ASSIGNED;
     return tileIndex;
   }
 
-  function createSet({ kind, code, ordinals }: SetPattern): HandSet {
-    return { kind, code, meldType: null, tileIdx: ordinals.map(assignTile) };
-  }
-
-  // The set that is created last finds one concealed tile too few, and takes the winning tile.
-  const otherPatterns = patterns.slice();
-  otherPatterns.splice(winSetIndex, 1);
-  const sets = otherPatterns.map(createSet);
-  sets.splice(winSetIndex, 0, createSet(patterns[winSetIndex]));
-  return sets;
+  return patterns.map(pattern => ({
+    kind: pattern.kind,
+    code: pattern.code,
+    meldType: null,
+    tileIdx: pattern.ordinals.map(assignTile),
+  }));
 }
 
-function classifyWait({ kind, code, ordinals }: SetPattern, winOrdinal: number): WaitKind {
+function replaceTile(
+  { kind, code, meldType, tileIdx }: HandSet,
+  oldIndex: number,
+  newIndex: number,
+): HandSet {
+  return {
+    kind,
+    code,
+    meldType,
+    tileIdx: tileIdx.map(index => (index === oldIndex ? newIndex : index)),
+  };
+}
+
+/** Returns a copy of `sets` in which two tiles of different sets are exchanged. */
+function swapTiles(sets: HandSet[], firstIndex: number, secondIndex: number): HandSet[] {
+  return sets.map(set => {
+    if (set.tileIdx.includes(firstIndex)) {
+      return replaceTile(set, firstIndex, secondIndex);
+    }
+    return set.tileIdx.includes(secondIndex) ? replaceTile(set, secondIndex, firstIndex) : set;
+  });
+}
+
+function classifyWait(
+  shape: WinShape,
+  { kind, code, ordinals }: SetPattern,
+  winOrdinal: number,
+): WaitKind {
+  if (shape === 'thirteenOrphans') {
+    return 'kokushi';
+  }
   if (kind !== 'sequence') {
     return kind === 'triplet' ? 'shanpon' : 'tanki';
   }
@@ -75,7 +110,7 @@ function classifyWait({ kind, code, ordinals }: SetPattern, winOrdinal: number):
 }
 
 /**
- * Returns every division of `hand` into sets, once for each set that can hold the winning tile.
+ * Returns every division of `hand` into sets, once for each kind of wait that it allows.
  * The list is empty when the hand has no winning shape. The tile count and melds must be valid.
  */
 export function decomposeHand(
@@ -84,19 +119,29 @@ export function decomposeHand(
 ): Decomposition[] {
   const winTileIndex = handOrdinals.length - 1;
   const winOrdinal = handOrdinals[winTileIndex];
-  const concealedOrdinals = handOrdinals.slice(0, hand.concealed.length);
-  const meldSets = createMeldSets(hand, handOrdinals);
   const decompositions: Decomposition[] = [];
   findPartitions(looseCounts).forEach(({ shape, patterns }) => {
-    patterns.forEach((pattern, winSetIndex) => {
-      // Of two identical sequences, only the first needs to hold the winning tile.
-      if (pattern.ordinals.includes(winOrdinal) && patterns.indexOf(pattern) === winSetIndex) {
-        const sets = createConcealedSets(patterns, winSetIndex, concealedOrdinals, winTileIndex);
-        sets.push(...meldSets);
-        const wait = shape === 'thirteenOrphans' ? 'kokushi' : classifyWait(pattern, winOrdinal);
+    const assignedSets = createConcealedSets(patterns, hand, handOrdinals);
+    if (hand.melds.length > 0) {
+      assignedSets.push(...createMeldSets(hand, handOrdinals));
+    }
+    const waits: WaitKind[] = [];
+    for (let winSetIndex = 0; winSetIndex < patterns.length; winSetIndex += 1) {
+      const pattern = patterns[winSetIndex];
+      const wait =
+        pattern.ordinals.includes(winOrdinal) && classifyWait(shape, pattern, winOrdinal);
+      // Two sets that the winning tile completes with the same kind of wait score the same.
+      if (wait && !waits.includes(wait)) {
+        waits.push(wait);
+        const tileIndex =
+          assignedSets[winSetIndex].tileIdx[pattern.ordinals.lastIndexOf(winOrdinal)];
+        const sets =
+          tileIndex === winTileIndex
+            ? assignedSets
+            : swapTiles(assignedSets, tileIndex, winTileIndex);
         decompositions.push({ shape, sets, winSetIndex, wait });
       }
-    });
+    }
   });
   return decompositions;
 }

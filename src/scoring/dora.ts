@@ -21,39 +21,46 @@ export function getDoraCode(indicator: TileCode, rules: Pick<RuleSettings, 'play
   return isCodeInPlay(nextCode, rules) ? nextCode : getDoraCode(nextCode, rules);
 }
 
-/** Returns the kinds of dora that add at least one han. */
-export function findDora(
-  { hand, context, rules }: ScoringInput,
-  { handOrdinals, redIndexes }: TileTable,
-): ScoredDora[] {
-  const dora: ScoredDora[] = [];
-
-  function addIndicatedDora(kind: DoraKind, indicators: Tile[]): void {
-    const tileIdx: number[] = [];
-    let han = 0;
-    indicators.forEach(indicator => {
-      const code = getDoraCode(indicator.code, rules);
-      const { ordinal } = TILE_INFO[code];
-      han += code === 'N' ? hand.northCount : 0;
-      let tileIndex = handOrdinals.indexOf(ordinal);
-      while (tileIndex !== -1) {
-        han += 1;
-        if (!tileIdx.includes(tileIndex)) {
-          tileIdx.push(tileIndex);
-        }
-        tileIndex = handOrdinals.indexOf(ordinal, tileIndex + 1);
+function countIndicatedDora(
+  kind: DoraKind,
+  indicators: Tile[],
+  { hand, rules }: ScoringInput,
+  handOrdinals: number[],
+): ScoredDora | null {
+  const tileIdx: number[] = [];
+  let han = 0;
+  for (let index = 0; index < indicators.length; index += 1) {
+    const code = getDoraCode(indicators[index].code, rules);
+    const { ordinal } = TILE_INFO[code];
+    if (code === 'N') {
+      han += hand.northCount;
+    }
+    let tileIndex = handOrdinals.indexOf(ordinal);
+    while (tileIndex !== -1) {
+      han += 1;
+      if (!tileIdx.includes(tileIndex)) {
+        tileIdx.push(tileIndex);
       }
-    });
-    if (han > 0) {
-      dora.push({ kind, han, tileIdx });
+      tileIndex = handOrdinals.indexOf(ordinal, tileIndex + 1);
     }
   }
+  return han > 0 ? { kind, han, tileIdx } : null;
+}
 
-  addIndicatedDora('dora', context.doraIndicators);
-  if (context.riichi !== 'none') {
-    addIndicatedDora('ura', context.uraIndicators);
+/** Returns the kinds of dora that add at least one han. */
+export function findDora(
+  input: ScoringInput,
+  { handOrdinals, redTileIdx }: TileTable,
+): ScoredDora[] {
+  const { hand, context } = input;
+  const indicatedDora = countIndicatedDora('dora', context.doraIndicators, input, handOrdinals);
+  const dora = indicatedDora ? [indicatedDora] : [];
+  const uraDora =
+    context.riichi !== 'none' &&
+    countIndicatedDora('ura', context.uraIndicators, input, handOrdinals);
+  if (uraDora) {
+    dora.push(uraDora);
   }
-  const redTileIdx = redIndexes.filter(index => index < handOrdinals.length);
   if (redTileIdx.length > 0) {
     dora.push({ kind: 'red', han: redTileIdx.length, tileIdx: redTileIdx });
   }

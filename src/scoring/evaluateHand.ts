@@ -11,11 +11,13 @@ import type { ScoringInput } from './types';
 import { findYaku } from './yaku/findYaku';
 import { YAKUMAN_HAN } from './yaku/yakuDefinition';
 
-/** The score of one decomposition. Only `decomposition` and `dora` apply if `yaku` is empty. */
+/** The score of one decomposition. `han`, `fuCount` and `value` apply only with a yaku. */
 export interface Evaluation {
   decomposition: Decomposition;
+  isOpen: boolean;
   yaku: ScoredYaku[];
   dora: ScoredDora[];
+  doraHan: number;
   han: number;
   yakumanCount: number;
   fuCount: FuCount;
@@ -23,12 +25,6 @@ export interface Evaluation {
 }
 
 const NO_FU: FuCount = { fu: 0, unroundedFu: 0, fuItems: [] };
-
-function evaluateYakuman(decomposition: Decomposition, yaku: ScoredYaku[]): Evaluation {
-  const yakumanCount = yaku.length;
-  const value = calculateYakumanValue(yakumanCount);
-  return { decomposition, yaku, dora: [], han: sumHan(yaku), yakumanCount, fuCount: NO_FU, value };
-}
 
 /** Basic points stand for the payment, which always rises with them. */
 function selectBetterEvaluation(first: Evaluation, second: Evaluation): Evaluation {
@@ -41,28 +37,37 @@ function selectBetterEvaluation(first: Evaluation, second: Evaluation): Evaluati
   return difference >= 0 ? first : second;
 }
 
+function evaluateDecomposition(
+  decomposition: Decomposition,
+  input: ScoringInput,
+  table: TileTable,
+): Evaluation {
+  const { hand, context, rules } = input;
+  const isOpen = isOpenHand(hand);
+  const features = extractFeatures(decomposition, isOpen, table);
+  const yaku = findYaku(features, context, rules);
+  const isYakuman = yaku[0]?.han === YAKUMAN_HAN;
+  const yakumanCount = isYakuman ? yaku.length : 0;
+  const dora = isYakuman ? [] : findDora(input, table);
+  const doraHan = sumHan(dora);
+  const han = sumHan(yaku) + doraHan;
+  const fuCount = isYakuman ? NO_FU : calculateFu(features, context);
+  const value = isYakuman
+    ? calculateYakumanValue(yakumanCount)
+    : calculateHandValue(han, fuCount.fu, rules);
+  return { decomposition, isOpen, yaku, dora, doraHan, han, yakumanCount, fuCount, value };
+}
+
 /** Scores the best decomposition of validated `input`. Returns null without a winning shape. */
 export function evaluateHand(
   input: ScoringInput,
   table: TileTable = createTileTable(input.hand, input.context),
 ): Evaluation | null {
-  const { hand, context, rules } = input;
-  const isOpen = isOpenHand(hand);
-  const dora = findDora(input, table);
-  const doraHan = sumHan(dora);
-
-  function evaluateDecomposition(decomposition: Decomposition): Evaluation {
-    const features = extractFeatures(decomposition, isOpen, context.winType);
-    const yaku = findYaku(features, context, rules);
-    if (yaku[0]?.han === YAKUMAN_HAN) {
-      return evaluateYakuman(decomposition, yaku);
-    }
-    const han = sumHan(yaku) + doraHan;
-    const fuCount = calculateFu(features, context);
-    const value = calculateHandValue(han, fuCount.fu, rules);
-    return { decomposition, yaku, dora, han, yakumanCount: 0, fuCount, value };
+  const decompositions = decomposeHand(input.hand, table);
+  let best: Evaluation | null = null;
+  for (let index = 0; index < decompositions.length; index += 1) {
+    const evaluation = evaluateDecomposition(decompositions[index], input, table);
+    best = best ? selectBetterEvaluation(best, evaluation) : evaluation;
   }
-
-  const evaluations = decomposeHand(hand, table).map(evaluateDecomposition);
-  return evaluations.length > 0 ? evaluations.reduce(selectBetterEvaluation) : null;
+  return best;
 }

@@ -1,5 +1,5 @@
 import { roundUp } from './arithmetic';
-import { listSetTileIndexes, type HandFeatures } from './handFeatures';
+import { isConcealedTriplet, listSetTileIndexes, type HandFeatures } from './handFeatures';
 import type { FuItem, HandSet } from './resultTypes';
 import { TILE_INFO } from './tiles';
 import type { WinContext } from './types';
@@ -18,9 +18,8 @@ export interface FuCount {
   fuItems: FuItem[];
 }
 
-function createTripletItem(set: HandSet, { concealedTriplets }: HandFeatures): FuItem {
+function createTripletItem(set: HandSet, isConcealed: boolean): FuItem {
   const isKan = set.kind === 'kan';
-  const isConcealed = concealedTriplets.includes(set);
   const isTerminalOrHonor = TILE_INFO[set.code].category !== 'simple';
   return {
     id: isKan ? 'kan' : 'triplet',
@@ -34,24 +33,26 @@ function createTripletItem(set: HandSet, { concealedTriplets }: HandFeatures): F
 }
 
 function listStandardItems(features: HandFeatures, context: WinContext): FuItem[] {
-  const { isOpen, sequences, triplets, pair, wait, winSet } = features;
+  const { triplets, wait, winSet } = features;
   const { winType } = context;
-  // The winning tile has the highest tile index of the hand.
-  const winTileIdx = [Math.max(...winSet.tileIdx)];
+  const winTileIdx = features.tileIdx.slice(-1);
   const items: FuItem[] = [BASE_ITEM];
-  if (winType === 'ron' && !isOpen) {
+  if (winType === 'ron' && !features.isOpen) {
     items.push({ id: 'closedRon', fu: 10, tileIdx: winTileIdx });
   }
   if (isPinfu(features, context)) {
-    items.push({ id: 'pinfu', fu: 0, tileIdx: listSetTileIndexes(sequences), winType });
+    items.push({ id: 'pinfu', fu: 0, tileIdx: listSetTileIndexes(features.sequences), winType });
     return items;
   }
   if (winType === 'tsumo') {
     items.push({ id: 'tsumo', fu: 2, tileIdx: winTileIdx });
   }
-  triplets.forEach(set => items.push(createTripletItem(set, features)));
+  for (let index = 0; index < triplets.length; index += 1) {
+    const set = triplets[index];
+    items.push(createTripletItem(set, isConcealedTriplet(set, winSet, winType)));
+  }
   if (features.hasHonors) {
-    const { code, tileIdx } = pair;
+    const { code, tileIdx } = features.pair;
     listYakuhaiReasons(code, context).forEach(reason => {
       items.push({ id: 'valuePair', fu: 2, tileIdx, code, reason });
     });
@@ -66,7 +67,7 @@ function listStandardItems(features: HandFeatures, context: WinContext): FuItem[
 export function calculateFu(features: HandFeatures, context: WinContext): FuCount {
   if (features.shape === 'sevenPairs') {
     const fu = SEVEN_PAIRS_FU;
-    const tileIdx = listSetTileIndexes(features.sets);
+    const { tileIdx } = features;
     return { fu, unroundedFu: fu, fuItems: [{ id: 'sevenPairs', fu, tileIdx }] };
   }
   const fuItems = listStandardItems(features, context);

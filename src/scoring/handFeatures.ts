@@ -1,5 +1,6 @@
 import type { Decomposition, HandSet, WaitKind, WinShape } from './resultTypes';
-import { TILE_INFO } from './tiles';
+import { TILE_INFO, type TileCounts } from './tiles';
+import type { TileTable } from './tileTable';
 import type { Suit, WinType } from './types';
 
 /** The facts about one decomposition that the yaku and fu rules read. Triplets include kans. */
@@ -7,13 +8,16 @@ export interface HandFeatures {
   shape: WinShape;
   wait: WaitKind;
   isOpen: boolean;
+  /** The counts of the tiles outside the melds. */
+  looseCounts: TileCounts;
   sets: HandSet[];
+  /** Every tile index of the hand. The last is the winning tile. */
+  tileIdx: number[];
   winSet: HandSet;
   /** The last pair, in the case of seven pairs. */
   pair: HandSet;
   sequences: HandSet[];
   triplets: HandSet[];
-  concealedTriplets: HandSet[];
   honorTriplets: HandSet[];
   /** The suit that all suited tiles share. */
   suit: Suit | 'none' | 'mixed';
@@ -22,58 +26,60 @@ export interface HandFeatures {
   simpleSetCount: number;
 }
 
+/** The indexes of the largest hand: 14 tiles, and one more for each of four kans. */
+const TILE_INDEXES = Array.from({ length: 18 }, (_, index) => index);
+
 export function extractFeatures(
-  { shape, sets, winSetIndex, wait }: Decomposition,
+  decomposition: Decomposition,
   isOpen: boolean,
-  winType: WinType,
+  table: TileTable,
 ): HandFeatures {
-  const winSet = sets[winSetIndex];
-  const ronSet = winType === 'ron' ? winSet : null;
+  const { shape, sets } = decomposition;
+  const winSet = sets[decomposition.winSetIndex];
   const sequences: HandSet[] = [];
   const triplets: HandSet[] = [];
-  const concealedTriplets: HandSet[] = [];
   const honorTriplets: HandSet[] = [];
   let pair = winSet;
   // The loop reads the lowest tile of a set, which stands for the others except in this shape.
   let hasHonors = shape === 'thirteenOrphans';
-  let suit: HandFeatures['suit'] = shape === 'thirteenOrphans' ? 'mixed' : 'none';
+  let suit: HandFeatures['suit'] = hasHonors ? 'mixed' : 'none';
   let simpleSetCount = 0;
   for (let index = 0; index < sets.length; index += 1) {
     const set = sets[index];
-    const { kind } = set;
-    const { suit: setSuit, category, rank } = TILE_INFO[set.code];
-    if (setSuit === null) {
-      hasHonors = true;
-    } else if (setSuit !== suit) {
-      suit = suit === 'none' ? setSuit : 'mixed';
-    }
-    if (category === 'simple' && !(rank === 7 && kind === 'sequence')) {
-      simpleSetCount += 1;
-    }
-    if (kind === 'sequence') {
+    const tile = TILE_INFO[set.code];
+    const setSuit = tile.suit;
+    let isSimple = tile.category === 'simple';
+    if (set.kind === 'sequence') {
       sequences.push(set);
-    } else if (kind === 'pair') {
+      isSimple &&= tile.rank !== 7;
+    } else if (set.kind === 'pair') {
       pair = set;
     } else {
       triplets.push(set);
       if (setSuit === null) {
         honorTriplets.push(set);
       }
-      if (set.meldType === 'kan_closed' || (set.meldType === null && set !== ronSet)) {
-        concealedTriplets.push(set);
-      }
+    }
+    if (isSimple) {
+      simpleSetCount += 1;
+    }
+    if (setSuit === null) {
+      hasHonors = true;
+    } else if (setSuit !== suit) {
+      suit = suit === 'none' ? setSuit : 'mixed';
     }
   }
   return {
     shape,
-    wait,
+    wait: decomposition.wait,
     isOpen,
+    looseCounts: table.looseCounts,
     sets,
+    tileIdx: TILE_INDEXES.slice(0, table.handOrdinals.length),
     winSet,
     pair,
     sequences,
     triplets,
-    concealedTriplets,
     honorTriplets,
     suit,
     hasHonors,
@@ -81,8 +87,18 @@ export function extractFeatures(
   };
 }
 
+/** A triplet that ron completed counts as open, although it was not called. */
+export function isConcealedTriplet(triplet: HandSet, winSet: HandSet, winType: WinType): boolean {
+  if (triplet.meldType !== null) {
+    return triplet.meldType === 'kan_closed';
+  }
+  return triplet !== winSet || winType === 'tsumo';
+}
+
 export function listSetTileIndexes(sets: readonly HandSet[]): number[] {
   const tileIdx: number[] = [];
-  sets.forEach(set => tileIdx.push(...set.tileIdx));
+  for (let index = 0; index < sets.length; index += 1) {
+    tileIdx.push(...sets[index].tileIdx);
+  }
   return tileIdx;
 }

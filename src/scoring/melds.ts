@@ -25,8 +25,12 @@ export function isWellFormedMeld(meld: Meld): boolean {
     return tiles.every(tile => tile.code === tiles[0].code);
   }
   const ordinals = tiles.map(tile => TILE_INFO[tile.code].ordinal);
-  const { sequence } = PATTERNS_BY_ORDINAL[Math.min(...ordinals)];
-  return sequence !== null && sequence.ordinals.every(ordinal => ordinals.includes(ordinal));
+  const lowest = Math.min(...ordinals);
+  return (
+    PATTERNS_BY_ORDINAL[lowest].sequence !== null &&
+    ordinals.includes(lowest + 1) &&
+    ordinals.includes(lowest + 2)
+  );
 }
 
 /** Returns the tile indexes of each meld, in the order of `melds`. */

@@ -22,12 +22,12 @@ function createPayment(
   return { payer, amount, multiplier, baseShare, splitExtra, honbaBonus, sticks, easierPayment };
 }
 
-function listTsumoPayments(
+function calculateTsumoPayments(
   basicPoints: number,
   isDealer: boolean,
   honbaBonus: number,
   rules: PaymentRules,
-): Payment[] {
+): Settlement {
   const multiplier = isDealer ? 2 : 1;
   const hasThreePlayers = rules.players === 3;
   const splitsAbsentShare = hasThreePlayers && rules.sanmaTsumo === 'split';
@@ -38,7 +38,9 @@ function listTsumoPayments(
   const first = isDealer
     ? nonDealer
     : createPayment('dealer', 2, basicPoints, splitExtra, honbaBonus);
-  return hasThreePlayers ? [first, nonDealer] : [first, nonDealer, nonDealer];
+  const payments = hasThreePlayers ? [first, nonDealer] : [first, nonDealer, nonDealer];
+  const totalAmount = first.amount + (payments.length - 1) * nonDealer.amount;
+  return { payments, points: totalAmount - payments.length * honbaBonus };
 }
 
 export function calculatePayments(
@@ -47,10 +49,9 @@ export function calculatePayments(
   rules: PaymentRules,
 ): Settlement {
   const honbaBonus = honba * HONBA_POINTS_PER_PAYER[winType];
-  const payments =
-    winType === 'ron'
-      ? [createPayment('discarder', isDealer ? 6 : 4, basicPoints, 0, honbaBonus)]
-      : listTsumoPayments(basicPoints, isDealer, honbaBonus, rules);
-  const points = payments.reduce((sum, payment) => sum + payment.amount - honbaBonus, 0);
-  return { payments, points };
+  if (winType === 'ron') {
+    const payment = createPayment('discarder', isDealer ? 6 : 4, basicPoints, 0, honbaBonus);
+    return { payments: [payment], points: payment.baseShare };
+  }
+  return calculateTsumoPayments(basicPoints, isDealer, honbaBonus, rules);
 }

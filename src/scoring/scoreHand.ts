@@ -1,44 +1,45 @@
-import { sumHan } from './arithmetic';
 import { evaluateHand, type Evaluation } from './evaluateHand';
-import { isOpenHand } from './melds';
 import { analyzeNoYaku } from './noYaku/analyzeNoYaku';
 import { calculatePayments } from './payments';
 import type { ScoreResult, WinResult } from './resultTypes';
-import type { Hand, RuleSettings, ScoringInput, WinContext } from './types';
+import { createTileTable } from './tileTable';
+import type { Hand, RuleSettings, WinContext } from './types';
 import { createShapeProblem } from './validation/handProblems';
-import { validateInput } from './validation/inputProblems';
+import { findInputProblems } from './validation/inputProblems';
 import { InvalidHandError } from './validation/InvalidHandError';
 
 const RIICHI_STICK_POINTS = 1000;
 
 function createWinResult(
-  { hand, context, rules }: ScoringInput,
   evaluation: Evaluation,
+  context: WinContext,
+  rules: RuleSettings,
 ): WinResult {
-  const { decomposition, yaku, dora, han, yakumanCount, fuCount, value } = evaluation;
+  const { decomposition, fuCount, value } = evaluation;
   const { payments, points } = calculatePayments(value.basicPoints, context, rules);
+  const honbaPoints = payments.length * payments[0].honbaBonus;
   const riichiStickPoints = context.riichiSticks * RIICHI_STICK_POINTS;
   return {
     valid: true,
-    isOpen: isOpenHand(hand),
+    isOpen: evaluation.isOpen,
     shape: decomposition.shape,
     sets: decomposition.sets,
     winSetIndex: decomposition.winSetIndex,
     wait: decomposition.wait,
-    yaku,
-    dora,
-    doraHan: sumHan(dora),
-    han,
+    yaku: evaluation.yaku,
+    dora: evaluation.dora,
+    doraHan: evaluation.doraHan,
+    han: evaluation.han,
     fu: fuCount.fu,
     fuItems: fuCount.fuItems,
-    yakumanCount,
+    yakumanCount: evaluation.yakumanCount,
     basicPoints: value.basicPoints,
     limit: value.limit,
     isKiriage: value.isKiriage,
     points,
     payments,
     riichiStickPoints,
-    total: payments.reduce((sum, payment) => sum + payment.amount, riichiStickPoints),
+    total: points + honbaPoints + riichiStickPoints,
   };
 }
 
@@ -49,8 +50,9 @@ function createWinResult(
  */
 export function scoreHand(hand: Hand, context: WinContext, rules: RuleSettings): ScoreResult {
   const input = { hand, context, rules };
-  const { problems, table } = validateInput(input);
-  if (!table) {
+  const table = createTileTable(hand, context);
+  const problems = findInputProblems(input, table);
+  if (problems.length > 0) {
     throw new InvalidHandError(problems);
   }
   const evaluation = evaluateHand(input, table);
@@ -58,6 +60,6 @@ export function scoreHand(hand: Hand, context: WinContext, rules: RuleSettings):
     throw new InvalidHandError([createShapeProblem(hand)]);
   }
   return evaluation.yaku.length > 0
-    ? createWinResult(input, evaluation)
+    ? createWinResult(evaluation, context, rules)
     : analyzeNoYaku(input, evaluation);
 }

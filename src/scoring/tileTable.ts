@@ -1,66 +1,58 @@
-import {
-  COPIES_PER_TILE,
-  createZeroCounts,
-  listHandTiles,
-  TILE_INFO,
-  type TileCounts,
-} from './tiles';
+import { createZeroCounts, FIVE_ORDINALS, TILE_INFO, type TileCounts } from './tiles';
 import type { Indicators, PartialHand, Tile } from './types';
 
 /** Every visible tile as a number. It is built once, then read by validation, sets and dora. */
 export interface TileTable {
-  /** The hand in tile index order, then the indicators and the extracted Norths. */
-  tiles: Tile[];
-  /** The ordinal of each of `tiles`, or `NO_TILE` for an unknown code. */
-  ordinals: number[];
-  /** The leading part of `ordinals` that belongs to the hand. */
+  /** The ordinals of the hand in tile index order. */
   handOrdinals: number[];
+  /** The counts of the hand, the indicators and the extracted Norths. */
   counts: TileCounts;
   /** The counts of the concealed tiles and the winning tile alone. */
   looseCounts: TileCounts;
-  /** The indexes of the red `tiles`. */
-  redIndexes: number[];
+  /** The ordinals of the red fives in the hand and among the indicators. */
+  redOrdinals: number[];
+  /** The tile indexes of the red fives in the hand. */
+  redTileIdx: number[];
+  /** A tile with an unknown code, or a red tile other than a five. It invalidates the table. */
+  malformedTile: Tile | null;
 }
 
-export const NO_TILE = -1;
+const NORTH_ORDINAL = TILE_INFO.N.ordinal;
 
-/** One copy too many is enough to report any larger `northCount`. */
-const NORTH_TILES = Array.from({ length: COPIES_PER_TILE + 1 }, (): Tile => ({
-  code: 'N',
-  red: false,
-}));
-
-export function createTileTable(
-  hand: PartialHand,
-  { doraIndicators, uraIndicators }: Indicators,
-): TileTable {
-  const tiles = listHandTiles(hand);
-  const handTileCount = tiles.length;
-  tiles.push(...doraIndicators);
-  tiles.push(...uraIndicators);
-  if (hand.northCount > 0) {
-    tiles.push(...NORTH_TILES.slice(0, hand.northCount));
-  }
+export function createTileTable(hand: PartialHand, indicators: Indicators): TileTable {
   const counts = createZeroCounts();
+  const redOrdinals: number[] = [];
   const redIndexes: number[] = [];
-  const ordinals = tiles.map((tile, index) => {
+  let malformedTile: Tile | null = null;
+  let handOrdinals: number[] = [];
+
+  /** `offset` is the position of `tile` after the tiles that `handOrdinals` already holds. */
+  function countTile(tile: Tile, offset: number): number {
     const ordinal = TILE_INFO[tile.code]?.ordinal;
-    if (ordinal === undefined) {
-      return NO_TILE;
+    if (tile.red) {
+      redOrdinals.push(ordinal);
+      redIndexes.push(handOrdinals.length + offset);
+      if (!FIVE_ORDINALS.includes(ordinal)) {
+        malformedTile = tile;
+      }
+    } else if (ordinal === undefined) {
+      malformedTile = tile;
     }
     counts[ordinal] += 1;
-    if (tile.red) {
-      redIndexes.push(index);
-    }
     return ordinal;
-  });
-  const looseCounts = counts.slice();
-  const winTileIndex = hand.winTile ? handTileCount - 1 : NO_TILE;
-  for (let index = hand.concealed.length; index < ordinals.length; index += 1) {
-    if (index !== winTileIndex) {
-      looseCounts[ordinals[index]] -= 1;
-    }
   }
-  const handOrdinals = ordinals.slice(0, handTileCount);
-  return { tiles, ordinals, handOrdinals, counts, looseCounts, redIndexes };
+
+  handOrdinals = hand.concealed.map(countTile);
+  const looseCounts = counts.slice();
+  hand.melds.forEach(meld => handOrdinals.push(...meld.tiles.map(countTile)));
+  if (hand.winTile) {
+    const winOrdinal = countTile(hand.winTile, 0);
+    handOrdinals.push(winOrdinal);
+    looseCounts[winOrdinal] += 1;
+  }
+  const redTileIdx = redIndexes.slice();
+  indicators.doraIndicators.forEach(countTile);
+  indicators.uraIndicators.forEach(countTile);
+  counts[NORTH_ORDINAL] += hand.northCount;
+  return { handOrdinals, counts, looseCounts, redOrdinals, redTileIdx, malformedTile };
 }

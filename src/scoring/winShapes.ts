@@ -52,54 +52,58 @@ function removeCopies(counts: TileCounts, ordinal: number, copyCount: number): T
 }
 
 /**
- * The copies of the lowest remaining tile form at most one triplet or the pair, and all the other
- * copies must start sequences. Trying those three cases finds each partition exactly once.
+ * Adds to `partitions` each way to divide the tiles from ordinal `start` on into sets and a pair.
+ * The copies of the lowest tile form at most one triplet or the pair, and all its other copies must
+ * start sequences. Mutates `counts` and `patterns`, so each branch gets its own copies.
  */
-function findStandardPartitions(handCounts: TileCounts): Partition[] {
-  const partitions: Partition[] = [];
-
-  /** Mutates `counts` and `patterns`, so each branch gets its own copies. */
-  function searchFrom(
-    start: number,
-    counts: TileCounts,
-    patterns: SetPattern[],
-    pair?: SetPattern,
-  ): void {
-    const { length } = counts;
-    for (let ordinal = start; ordinal < length; ordinal += 1) {
-      const count = counts[ordinal];
-      if (count === 0) {
-        continue;
-      }
-      const tile = PATTERNS_BY_ORDINAL[ordinal];
-      if (count === 3 && (!tile.sequence || counts[ordinal + 1] === 0)) {
-        // Three copies that start no sequence can only be a triplet, so no branch is needed.
+function searchPartitions(
+  partitions: Partition[],
+  start: number,
+  counts: TileCounts,
+  patterns: SetPattern[],
+  initialPair?: SetPattern,
+): void {
+  const { length } = counts;
+  let pair = initialPair;
+  for (let ordinal = start; ordinal < length; ordinal += 1) {
+    const count = counts[ordinal];
+    if (!count) {
+      continue;
+    }
+    const tile = PATTERNS_BY_ORDINAL[ordinal];
+    const { sequence } = tile;
+    if (!sequence || !counts[ordinal + 1] || !counts[ordinal + 2]) {
+      // Copies that start no sequence can form only one set, so no branch is needed.
+      if (count === 3) {
         patterns.push(tile.triplet);
-        continue;
-      }
-      if (count >= 3) {
-        searchFrom(ordinal, removeCopies(counts, ordinal, 3), [...patterns, tile.triplet], pair);
-      }
-      if (count >= 2 && !pair) {
-        searchFrom(ordinal, removeCopies(counts, ordinal, 2), patterns.slice(), tile.pair);
-      }
-      if (!tile.sequence || counts[ordinal + 1] < count || counts[ordinal + 2] < count) {
+      } else if (count === 2 && !pair) {
+        pair = tile.pair;
+      } else {
         return;
       }
-      counts[ordinal + 1] -= count;
-      counts[ordinal + 2] -= count;
-      for (let copyIndex = 0; copyIndex < count; copyIndex += 1) {
-        patterns.push(tile.sequence);
-      }
+      continue;
     }
-    if (pair) {
-      patterns.push(pair);
-      partitions.push({ shape: 'standard', patterns });
+    if (count >= 3) {
+      const otherCounts = removeCopies(counts, ordinal, 3);
+      searchPartitions(partitions, ordinal, otherCounts, [...patterns, tile.triplet], pair);
+    }
+    if (count >= 2 && !pair) {
+      const otherCounts = removeCopies(counts, ordinal, 2);
+      searchPartitions(partitions, ordinal, otherCounts, patterns.slice(), tile.pair);
+    }
+    counts[ordinal + 1] -= count;
+    counts[ordinal + 2] -= count;
+    if (counts[ordinal + 1] < 0 || counts[ordinal + 2] < 0) {
+      return;
+    }
+    for (let copyIndex = 0; copyIndex < count; copyIndex += 1) {
+      patterns.push(sequence);
     }
   }
-
-  searchFrom(0, handCounts.slice(), []);
-  return partitions;
+  if (pair) {
+    patterns.push(pair);
+    partitions.push({ shape: 'standard', patterns });
+  }
 }
 
 function findSevenPairs(counts: TileCounts): Partition | null {
@@ -107,11 +111,9 @@ function findSevenPairs(counts: TileCounts): Partition | null {
     return null;
   }
   const patterns: SetPattern[] = [];
-  counts.forEach((count, ordinal) => {
-    if (count === 2) {
-      patterns.push(PATTERNS_BY_ORDINAL[ordinal].pair);
-    }
-  });
+  for (let ordinal = counts.indexOf(2); ordinal !== -1; ordinal = counts.indexOf(2, ordinal + 1)) {
+    patterns.push(PATTERNS_BY_ORDINAL[ordinal].pair);
+  }
   return patterns.length === 7 ? { shape: 'sevenPairs', patterns } : null;
 }
 
@@ -129,8 +131,11 @@ function findThirteenOrphans(counts: TileCounts): Partition | null {
 
 /** `counts` holds the tiles outside the melds of a hand of `HAND_SIZE` tiles. */
 export function findPartitions(counts: TileCounts): Partition[] {
-  const partitions = findStandardPartitions(counts);
-  const irregularPartition = findSevenPairs(counts) ?? findThirteenOrphans(counts);
+  const partitions: Partition[] = [];
+  searchPartitions(partitions, 0, counts.slice(), []);
+  // Seven pairs can also be four sets and a pair; thirteen orphans cannot.
+  const irregularPartition =
+    findSevenPairs(counts) ?? (partitions.length === 0 && findThirteenOrphans(counts));
   return irregularPartition ? [...partitions, irregularPartition] : partitions;
 }
 

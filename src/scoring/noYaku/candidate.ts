@@ -1,8 +1,9 @@
 import { evaluateHand } from '../evaluateHand';
 import { calculatePayments } from '../payments';
 import type { InputChange, NearYaku, NearYakuCause } from '../resultTypes';
+import { createTileTable } from '../tileTable';
 import type { ScoringInput } from '../types';
-import { validateInput } from '../validation/inputProblems';
+import { findInputProblems } from '../validation/inputProblems';
 import type { YakuId } from '../yaku/yakuIds';
 import { applyInputChange } from './inputChange';
 
@@ -20,12 +21,13 @@ export function verifyCandidate(
   { yakuIds, change, explanation, tileIdx }: Candidate,
 ): NearYaku[] {
   const changedInput = applyInputChange(input, change);
-  const { table } = validateInput(changedInput);
-  const evaluation = table && evaluateHand(changedInput, table);
+  const { hand, context, rules } = changedInput;
+  const table = createTileTable(hand, context);
+  const isPossible = findInputProblems(changedInput, table).length === 0;
+  const evaluation = isPossible && evaluateHand(changedInput, table);
   if (!evaluation) {
     return [];
   }
-  const { context, rules } = changedInput;
   const { points } = calculatePayments(evaluation.value.basicPoints, context, rules);
   return evaluation.yaku
     .filter(({ id }) => yakuIds.includes(id))

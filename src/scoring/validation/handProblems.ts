@@ -23,23 +23,21 @@ function listIndexRange(start: number, end: number): number[] {
   return Array.from({ length: end - start }, (_, offset) => start + offset);
 }
 
-function findMeldProblems(hand: PartialHand, rules: RuleSettings): HandProblem[] {
-  const problems: HandProblem[] = [];
-  hand.melds.forEach((meld, meldIndex) => {
-    const isExcludedChi = meld.type === 'chi' && rules.players === 3;
+function addMeldProblems(problems: HandProblem[], hand: PartialHand, rules: RuleSettings): void {
+  for (let meldIndex = 0; meldIndex < hand.melds.length; meldIndex += 1) {
+    const meld = hand.melds[meldIndex];
+    const isExcludedChi = rules.players === 3 && meld.type === 'chi';
     if (isExcludedChi || !isWellFormedMeld(meld)) {
       const id = isExcludedChi ? 'chiWithThreePlayers' : 'malformedMeld';
       const tileIdx = listMeldTileIndexes(hand)[meldIndex];
       problems.push(createProblem({ id, meldIndex }, { tileIdx }));
     }
-  });
-  return problems;
+  }
 }
 
-function findIndicatorProblems({ doraIndicators, uraIndicators }: Indicators): HandProblem[] {
-  const doraCount = doraIndicators.length;
-  const uraCount = uraIndicators.length;
-  const problems: HandProblem[] = [];
+function addIndicatorProblems(problems: HandProblem[], indicators: Indicators): void {
+  const doraCount = indicators.doraIndicators.length;
+  const uraCount = indicators.uraIndicators.length;
   if (doraCount > MAX_INDICATOR_COUNT) {
     problems.push(
       createProblem(
@@ -56,16 +54,16 @@ function findIndicatorProblems({ doraIndicators, uraIndicators }: Indicators): H
       ),
     );
   }
-  return problems;
 }
 
-function findSizeProblems({ concealed, melds, winTile }: PartialHand): HandProblem[] {
-  const size = concealed.length + 3 * melds.length + (winTile ? 1 : 0);
+function addSizeProblem(problems: HandProblem[], hand: PartialHand): void {
+  const size = hand.concealed.length + 3 * hand.melds.length + (hand.winTile ? 1 : 0);
   if (size !== HAND_SIZE) {
     const id = size < HAND_SIZE ? 'missingTiles' : 'extraTiles';
-    return [createProblem({ id, count: Math.abs(HAND_SIZE - size) })];
+    problems.push(createProblem({ id, count: Math.abs(HAND_SIZE - size) }));
+  } else if (!hand.winTile) {
+    problems.push(createProblem({ id: 'missingWinTile' }));
   }
-  return winTile ? [] : [createProblem({ id: 'missingWinTile' })];
 }
 
 /** Returns every hand problem except `noWinningShape`. */
@@ -79,9 +77,9 @@ export function findCompositionProblems(
   if (hand.northCount > 0 && !canExtractNorth(rules)) {
     problems.push(createProblem({ id: 'northExtractionDisabled', count: hand.northCount }));
   }
-  problems.push(...findMeldProblems(hand, rules));
-  problems.push(...findIndicatorProblems(indicators));
-  problems.push(...findSizeProblems(hand));
+  addMeldProblems(problems, hand, rules);
+  addIndicatorProblems(problems, indicators);
+  addSizeProblem(problems, hand);
   return problems;
 }
 

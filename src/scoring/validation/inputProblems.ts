@@ -3,31 +3,21 @@ import type { ScoringInput } from '../types';
 import { findContextProblems } from './contextProblems';
 import { findCompositionProblems } from './handProblems';
 import type { InputProblem } from './problemTypes';
-import { findMalformedTile, findValueProblems } from './valueProblems';
+import { createMalformedTileProblem, findValueProblem } from './valueProblems';
 
-interface Validation {
-  /** Every problem except `noWinningShape`, which scoring detects when it decomposes. */
-  problems: InputProblem[];
-  /** Null unless `problems` is empty. */
-  table: TileTable | null;
-}
-
-export function validateInput(input: ScoringInput): Validation {
-  const valueProblems = findValueProblems(input);
-  if (valueProblems.length > 0) {
-    return { problems: valueProblems, table: null };
+/** Returns every problem except `noWinningShape`, which scoring detects when it decomposes. */
+export function findInputProblems(
+  { hand, context, rules }: ScoringInput,
+  table: TileTable = createTileTable(hand, context),
+): InputProblem[] {
+  const valueProblem = findValueProblem(hand, context, rules);
+  if (valueProblem) {
+    return [valueProblem];
   }
-  const { hand, context, rules } = input;
-  const table = createTileTable(hand, context);
-  const malformedTile = findMalformedTile(table);
-  if (malformedTile) {
-    return { problems: [malformedTile], table: null };
+  if (table.malformedTile) {
+    return [createMalformedTileProblem(table.malformedTile)];
   }
   const problems: InputProblem[] = findCompositionProblems(hand, context, rules, table);
   problems.push(...findContextProblems(hand, context, rules));
-  return { problems, table: problems.length === 0 ? table : null };
-}
-
-export function findInputProblems(input: ScoringInput): InputProblem[] {
-  return validateInput(input).problems;
+  return problems;
 }

@@ -6,8 +6,15 @@ import type { HandProblem, TileProblemId } from './problemTypes';
 const FOUR_PLAYER_ORDINALS = listOrdinals(({ minPlayers }) => minPlayers === 4);
 
 /** Returns the tiles of the hand, the indicators and the extracted Norths. */
-export function listVisibleTiles(hand: PartialHand, indicators: Indicators): Tile[] {
-  return createTileTable(hand, indicators).tiles;
+export function listVisibleTiles(
+  hand: PartialHand,
+  { doraIndicators, uraIndicators }: Indicators,
+): Tile[] {
+  const northTiles = Array.from(
+    { length: Math.min(hand.northCount, COPIES_PER_TILE) },
+    (): Tile => ({ code: 'N', red: false }),
+  );
+  return [...listHandTiles(hand), ...doraIndicators, ...uraIndicators, ...northTiles];
 }
 
 function findTileIndexes(tiles: readonly Tile[], predicate: (tile: Tile) => boolean): number[] {
@@ -44,15 +51,14 @@ export function findTileProblems(
   rules: RuleSettings,
   table: TileTable = createTileTable(hand, indicators),
 ): HandProblem[] {
-  const { ordinals, counts, redIndexes } = table;
-  const redOrdinals = redIndexes.map(index => ordinals[index]);
-  const reportedOrdinals: number[] = [];
+  const { counts, redOrdinals } = table;
+  const maxCount = Math.max(...counts);
   const problems: HandProblem[] = [];
 
   function reportProblem(id: TileProblemId, ordinal: number): void {
-    if (!reportedOrdinals.includes(ordinal)) {
-      reportedOrdinals.push(ordinal);
-      problems.push(createProblem(id, TILE_CODES[ordinal], hand, indicators));
+    const code = TILE_CODES[ordinal];
+    if (!problems.some(problem => 'code' in problem && problem.code === code)) {
+      problems.push(createProblem(id, code, hand, indicators));
     }
   }
 
@@ -63,9 +69,9 @@ export function findTileProblems(
       }
     });
   }
-  if (Math.max(...counts) > COPIES_PER_TILE) {
-    ordinals.forEach(ordinal => {
-      if (counts[ordinal] > COPIES_PER_TILE) {
+  if (maxCount > COPIES_PER_TILE) {
+    counts.forEach((count, ordinal) => {
+      if (count > COPIES_PER_TILE) {
         reportProblem('tooManyCopies', ordinal);
       }
     });
@@ -77,7 +83,7 @@ export function findTileProblems(
       reportProblem('tooManyRedFives', ordinal);
     }
   });
-  if (rules.redDora && counts.includes(COPIES_PER_TILE)) {
+  if (rules.redDora && maxCount >= COPIES_PER_TILE) {
     FIVE_ORDINALS.forEach(ordinal => {
       if (counts[ordinal] === COPIES_PER_TILE && !redOrdinals.includes(ordinal)) {
         reportProblem('tooManyPlainFives', ordinal);

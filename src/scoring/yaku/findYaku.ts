@@ -1,4 +1,4 @@
-import { listSetTileIndexes, type HandFeatures } from '../handFeatures';
+import type { HandFeatures } from '../handFeatures';
 import type { ScoredYaku } from '../resultTypes';
 import type { RuleSettings, WinContext } from '../types';
 import { awardHonorYaku } from './honorYaku';
@@ -19,11 +19,11 @@ export function findYaku(
 ): ScoredYaku[] {
   const ordinaryYaku: ScoredYaku[] = [];
   const yakuman: ScoredYaku[] = [];
-  const awardYaku: AwardYaku = (id, sets, reason) => {
+  const awardYaku: AwardYaku = (id, tileIdx, reason) => {
     const han = features.isOpen ? YAKU_HAN[id].openHan : YAKU_HAN[id].closedHan;
     if (han !== null) {
       const list = han === YAKUMAN_HAN ? yakuman : ordinaryYaku;
-      list.push({ id, han, tileIdx: listSetTileIndexes(sets), reason: reason ?? null });
+      list.push({ id, han, tileIdx, reason: reason ?? null });
     }
   };
   // In the order in which a result lists its yaku.
@@ -32,7 +32,7 @@ export function findYaku(
   awardSequenceYaku(awardYaku, features, context);
   awardTerminalYaku(awardYaku, features, rules);
   awardShapeYaku(awardYaku, features);
-  awardTripletYaku(awardYaku, features);
+  awardTripletYaku(awardYaku, features, context);
   awardSuitYaku(awardYaku, features);
   return yakuman.length > 0 ? yakuman : ordinaryYaku;
 }

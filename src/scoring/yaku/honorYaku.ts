@@ -1,4 +1,4 @@
-import type { HandFeatures } from '../handFeatures';
+import { listSetTileIndexes, type HandFeatures } from '../handFeatures';
 import type { YakuhaiReason } from '../resultTypes';
 import { TILE_INFO } from '../tiles';
 import type { TileCode, WinContext } from '../types';
@@ -28,16 +28,16 @@ function awardHonorCombination(awardYaku: AwardYaku, { honorTriplets, pair }: Ha
   const winds = honorTriplets.filter(set => TILE_INFO[set.code].category === 'wind');
   const pairCategory = TILE_INFO[pair.code].category;
   if (dragons.length === 2 && pairCategory === 'dragon') {
-    awardYaku('shousangen', [...dragons, pair]);
+    awardYaku('shousangen', listSetTileIndexes([...dragons, pair]));
   }
   if (dragons.length === 3) {
-    awardYaku('daisangen', dragons);
+    awardYaku('daisangen', listSetTileIndexes(dragons));
   }
   if (winds.length === 3 && pairCategory === 'wind') {
-    awardYaku('shousuushii', [...winds, pair]);
+    awardYaku('shousuushii', listSetTileIndexes([...winds, pair]));
   }
   if (winds.length === 4) {
-    awardYaku('daisuushii', winds);
+    awardYaku('daisuushii', listSetTileIndexes(winds));
   }
 }
 
@@ -47,9 +47,12 @@ export function awardHonorYaku(
   context: WinContext,
 ): void {
   const { honorTriplets } = features;
+  if (honorTriplets.length === 0) {
+    return;
+  }
   honorTriplets.forEach(triplet => {
     const reasons = listYakuhaiReasons(triplet.code, context);
-    reasons.forEach(reason => awardYaku('yakuhai', [triplet], reason));
+    reasons.forEach(reason => awardYaku('yakuhai', triplet.tileIdx, reason));
   });
   if (honorTriplets.length >= 2) {
     awardHonorCombination(awardYaku, features);

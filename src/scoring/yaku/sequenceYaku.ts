@@ -1,18 +1,15 @@
-import type { HandFeatures } from '../handFeatures';
+import { listSetTileIndexes, type HandFeatures } from '../handFeatures';
 import type { WinContext } from '../types';
 import { listYakuhaiReasons } from './honorYaku';
 import { findIdenticalPairs, findInEverySuit, findStraight } from './setMatching';
 import type { AwardYaku } from './yakuDefinition';
 
-export function isPinfu(
-  { isOpen, sequences, pair, wait }: HandFeatures,
-  context: WinContext,
-): boolean {
+export function isPinfu(features: HandFeatures, context: WinContext): boolean {
   return (
-    !isOpen &&
-    sequences.length === 4 &&
-    wait === 'ryanmen' &&
-    listYakuhaiReasons(pair.code, context).length === 0
+    features.wait === 'ryanmen' &&
+    !features.isOpen &&
+    features.sequences.length === 4 &&
+    listYakuhaiReasons(features.pair.code, context).length === 0
   );
 }
 
@@ -21,23 +18,25 @@ export function awardSequenceYaku(
   features: HandFeatures,
   context: WinContext,
 ): void {
-  const { sets, sequences } = features;
-  if (sequences.length < 2) {
-    return;
+  const { sequences } = features;
+  if (sequences.length >= 2 && !features.isOpen) {
+    if (isPinfu(features, context)) {
+      awardYaku('pinfu', features.tileIdx);
+    }
+    const identicalSequences = findIdenticalPairs(sequences);
+    if (identicalSequences.length > 0) {
+      const id = identicalSequences.length === 4 ? 'ryanpeikou' : 'iipeikou';
+      awardYaku(id, listSetTileIndexes(identicalSequences));
+    }
   }
-  if (isPinfu(features, context)) {
-    awardYaku('pinfu', sets);
-  }
-  const identicalSequences = findIdenticalPairs(sequences);
-  if (identicalSequences.length > 0) {
-    awardYaku(identicalSequences.length === 4 ? 'ryanpeikou' : 'iipeikou', identicalSequences);
-  }
-  const sameRankSequences = findInEverySuit(sequences);
-  if (sameRankSequences) {
-    awardYaku('sanshokuDoujun', sameRankSequences);
-  }
-  const straight = findStraight(sequences);
-  if (straight) {
-    awardYaku('ittsu', straight);
+  if (sequences.length >= 3) {
+    const sameRankSequences = features.suit === 'mixed' && findInEverySuit(sequences);
+    if (sameRankSequences) {
+      awardYaku('sanshokuDoujun', listSetTileIndexes(sameRankSequences));
+    }
+    const straight = findStraight(sequences);
+    if (straight) {
+      awardYaku('ittsu', listSetTileIndexes(straight));
+    }
   }
 }

@@ -3,17 +3,18 @@ import { RANKS, SUITS } from '../tiles';
 import type { TileCode } from '../types';
 
 /** Maps the code of the first of three sets to the codes of the other two. */
-type Trios = ReadonlyMap<TileCode, readonly [TileCode, TileCode]>;
+type Trios = Readonly<Partial<Record<TileCode, readonly [TileCode, TileCode]>>>;
 
-const SAME_RANK_TRIOS: Trios = new Map(RANKS.map(rank => [`${rank}m`, [`${rank}p`, `${rank}s`]]));
-const STRAIGHT_TRIOS: Trios = new Map(SUITS.map(suit => [`1${suit}`, [`4${suit}`, `7${suit}`]]));
+const SAME_RANK_TRIOS: Trios = Object.fromEntries(
+  RANKS.map(rank => [`${rank}m`, [`${rank}p`, `${rank}s`]]),
+);
+const STRAIGHT_TRIOS: Trios = Object.fromEntries(
+  SUITS.map(suit => [`1${suit}`, [`4${suit}`, `7${suit}`]]),
+);
 
 function findTrio(sets: HandSet[], trios: Trios): HandSet[] | null {
-  if (sets.length < 3) {
-    return null;
-  }
   for (let index = 0; index < sets.length; index += 1) {
-    const otherCodes = trios.get(sets[index].code);
+    const otherCodes = trios[sets[index].code];
     const second = otherCodes && findSet(sets, otherCodes[0]);
     const third = second && findSet(sets, otherCodes[1]);
     if (third) {

@@ -1,11 +1,11 @@
 import type { HandFeatures } from '../handFeatures';
 import type { AwardYaku } from './yakuDefinition';
 
-export function awardShapeYaku(awardYaku: AwardYaku, { shape, sets }: HandFeatures): void {
-  if (shape === 'sevenPairs') {
-    awardYaku('chiitoitsu', sets);
+export function awardShapeYaku(awardYaku: AwardYaku, features: HandFeatures): void {
+  if (features.shape === 'sevenPairs') {
+    awardYaku('chiitoitsu', features.tileIdx);
   }
-  if (shape === 'thirteenOrphans') {
-    awardYaku('kokushi', sets);
+  if (features.shape === 'thirteenOrphans') {
+    awardYaku('kokushi', features.tileIdx);
   }
 }

@@ -1,7 +1,7 @@
 import type { HandFeatures } from '../handFeatures';
 import type { HandSet } from '../resultTypes';
-import { RANKS, TILE_INFO } from '../tiles';
-import type { TileCode } from '../types';
+import { RANKS, SUITS, type TileCounts } from '../tiles';
+import type { Suit, TileCode } from '../types';
 import type { AwardYaku } from './yakuDefinition';
 
 const GREEN_CODES: readonly TileCode[] = ['2s', '3s', '4s', '6s', '8s', 'G'];
@@ -14,30 +14,24 @@ function isGreenSet({ kind, code }: HandSet): boolean {
   return kind === 'sequence' ? code === '2s' : GREEN_CODES.includes(code);
 }
 
-/** `sets` must all be of one suit. */
-function isNineGates(sets: HandSet[]): boolean {
-  if (sets.some(set => set.meldType !== null)) {
-    return false;
-  }
-  const missingCounts = NINE_GATES_MIN_COUNTS.slice();
-  sets.forEach(({ kind, code, tileIdx }) => {
-    const rankIndex = TILE_INFO[code].ordinal % RANKS.length;
-    tileIdx.forEach((_tileIndex, position) => {
-      missingCounts[kind === 'sequence' ? rankIndex + position : rankIndex] -= 1;
-    });
-  });
-  return missingCounts.every(count => count <= 0);
+function isNineGates(looseCounts: TileCounts, suit: Suit): boolean {
+  const firstOrdinal = SUITS.indexOf(suit) * RANKS.length;
+  return NINE_GATES_MIN_COUNTS.every(
+    (minCount, index) => looseCounts[firstOrdinal + index] >= minCount,
+  );
 }
 
-export function awardSuitYaku(awardYaku: AwardYaku, { sets, suit, hasHonors }: HandFeatures): void {
+export function awardSuitYaku(awardYaku: AwardYaku, features: HandFeatures): void {
+  const { suit } = features;
   if (suit === 'mixed' || suit === 'none') {
     return;
   }
-  awardYaku(hasHonors ? 'honitsu' : 'chinitsu', sets);
+  const { sets, tileIdx, hasHonors, looseCounts } = features;
+  awardYaku(hasHonors ? 'honitsu' : 'chinitsu', tileIdx);
   if (sets.every(isGreenSet)) {
-    awardYaku('ryuuiisou', sets);
+    awardYaku('ryuuiisou', tileIdx);
   }
-  if (!hasHonors && isNineGates(sets)) {
-    awardYaku('chuuren', sets);
+  if (!hasHonors && isNineGates(looseCounts, suit)) {
+    awardYaku('chuuren', tileIdx);
   }
 }

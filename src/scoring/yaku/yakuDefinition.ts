@@ -1,4 +1,4 @@
-import type { HandSet, YakuhaiReason } from '../resultTypes';
+import type { YakuhaiReason } from '../resultTypes';
 import type { YakuId } from './yakuIds';
 
 export const YAKUMAN_HAN = 13;
@@ -10,7 +10,7 @@ export interface YakuHan {
 }
 
 /**
- * Records that the hand meets the condition of a yaku. `sets` form it, and are empty for a
+ * Records that the hand meets the condition of a yaku. `tileIdx` forms it, and is empty for a
  * situational yaku. A yaku that needs a closed hand is ignored when the hand is open.
  */
-export type AwardYaku = (id: YakuId, sets: readonly HandSet[], reason?: YakuhaiReason) => void;
+export type AwardYaku = (id: YakuId, tileIdx: number[], reason?: YakuhaiReason) => void;
