@@ -76,6 +76,22 @@ describe('near yaku', () => {
     expect(scoreNoYaku(notation).nearYaku).toContainEqual(expect.objectContaining(expected));
   });
 
+  it.each([
+    ['78s 55s chi:567p chi:234m chi:678m +9s', { id: 'tanyao', code: '9s', replacement: '6s' }],
+    ['789s 55p RR chi:123m chi:456m +5p', { id: 'yakuhai', code: '5p', replacement: 'R' }],
+    ['999s 78m 55p chi:123m chi:456m +6m', { id: 'ittsu', code: '6m', replacement: '9m' }],
+  ])('lists first the yaku of the other wait for the open tsumo %s', (notation, expected) => {
+    const { nearYaku } = scoreNoYaku(notation, { winType: 'tsumo' });
+
+    expect(nearYaku[0]).toMatchObject({ ...expected, tileIdx: [13] });
+  });
+
+  it('lists a value pair before the yaku that a call removed', () => {
+    const { nearYaku } = scoreNoYaku('456p 789s 23s RR pon:111m +4s', { winType: 'tsumo' });
+
+    expect(nearYaku.map(({ id }) => id)).toEqual(['yakuhai', 'menzenTsumo', 'riichi']);
+  });
+
   it('does not suggest a tile whose four copies are visible', () => {
     const { nearYaku } = scoreNoYaku('789m 456p 23s 55p kan_open:6666m +4s');
 

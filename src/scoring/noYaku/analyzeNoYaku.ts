@@ -1,6 +1,4 @@
-import { sumHan } from '../arithmetic';
 import type { Evaluation } from '../evaluateHand';
-import { isOpenHand } from '../melds';
 import type { Decomposition, NearYaku, NoYakuReason, NoYakuResult } from '../resultTypes';
 import type { ScoringInput } from '../types';
 import { YAKU_IDS } from '../yaku/yakuIds';
@@ -18,6 +16,7 @@ import {
 import {
   proposeOtherPair,
   proposeOtherTile,
+  proposeOtherWinTile,
   proposePinfuPair,
   proposeThirdValueTile,
   proposeValueTriplet,
@@ -27,18 +26,30 @@ const MAX_NEAR_YAKU_COUNT = 3;
 
 type CandidateSource = (input: ScoringInput, decomposition: Decomposition) => Candidate[];
 
-/** Most useful first: a yaku that the player probably counted on, then other ways to have won. */
-const CANDIDATE_SOURCES: readonly CandidateSource[] = [
-  proposeOpenTanyao,
+// Most useful first: a yaku that the player probably counted on, then other ways to have won.
+
+/** At most two sources before `proposeRiichi` apply to one hand, so riichi is always listed. */
+const CLOSED_HAND_SOURCES: readonly CandidateSource[] = [
   proposeValueTriplet,
   proposePinfuWait,
   proposePinfuPair,
-  proposeClosedHand,
   proposeSanankouTsumo,
   proposeRiichi,
+  proposeOtherWinTile,
+  proposeThirdValueTile,
   proposeOtherTile,
   proposeMenzenTsumo,
+  proposeOtherPair,
+];
+
+const OPEN_HAND_SOURCES: readonly CandidateSource[] = [
+  proposeOpenTanyao,
+  proposeValueTriplet,
+  proposeOtherWinTile,
+  proposeSanankouTsumo,
   proposeThirdValueTile,
+  proposeClosedHand,
+  proposeOtherTile,
   proposeOtherPair,
   proposeClosedRiichi,
 ];
@@ -48,9 +59,13 @@ function compareNearYaku(first: NearYaku, second: NearYaku): number {
   return YAKU_IDS.indexOf(first.id) - YAKU_IDS.indexOf(second.id) || first.points - second.points;
 }
 
-function findNearYaku(input: ScoringInput, decomposition: Decomposition): NearYaku[] {
+function findNearYaku(
+  input: ScoringInput,
+  decomposition: Decomposition,
+  sources: readonly CandidateSource[],
+): NearYaku[] {
   const nearYaku: NearYaku[] = [];
-  for (const proposeCandidates of CANDIDATE_SOURCES) {
+  for (const proposeCandidates of sources) {
     const verifiedYaku = proposeCandidates(input, decomposition)
       .flatMap(candidate => verifyCandidate(input, candidate))
       .sort(compareNearYaku);
@@ -66,7 +81,8 @@ function findNearYaku(input: ScoringInput, decomposition: Decomposition): NearYa
   return nearYaku;
 }
 
-function explainOpenHand(nearest: NearYaku, decomposition: Decomposition): NoYakuReason {
+function explainOpenHand(nearYaku: NearYaku[], decomposition: Decomposition): NoYakuReason {
+  const [nearest] = nearYaku;
   const { tileIdx } = nearest;
   if (nearest.cause === 'openTanyaoDisabled') {
     return { id: 'openTanyaoDisabled', tileIdx };
@@ -74,27 +90,31 @@ function explainOpenHand(nearest: NearYaku, decomposition: Decomposition): NoYak
   if (nearest.cause === 'guestWind') {
     return { id: 'guestWind', code: nearest.code, tileIdx };
   }
-  if (nearest.cause === 'openHand' && nearest.id !== 'riichi') {
-    return { id: 'yakuRemovedByCall', yakuId: nearest.id, tileIdx };
+  const removedYaku = nearYaku.find(({ id, cause }) => cause === 'openHand' && id !== 'riichi');
+  if (removedYaku) {
+    return { id: 'yakuRemovedByCall', yakuId: removedYaku.id, tileIdx: removedYaku.tileIdx };
   }
   return { id: 'openHandWithoutPattern', tileIdx: listCalledTileIndexes(decomposition) };
 }
 
 export function analyzeNoYaku(
   input: ScoringInput,
-  { decomposition, dora }: Evaluation,
+  { decomposition, isOpen, doraHan }: Evaluation,
 ): NoYakuResult {
-  const isOpen = isOpenHand(input.hand);
   // Never empty: without its calls, any hand has riichi or a closed-only yakuman.
-  const nearYaku = findNearYaku(input, decomposition);
+  const nearYaku = findNearYaku(
+    input,
+    decomposition,
+    isOpen ? OPEN_HAND_SOURCES : CLOSED_HAND_SOURCES,
+  );
   const noYakuReason: NoYakuReason = isOpen
-    ? explainOpenHand(nearYaku[0], decomposition)
+    ? explainOpenHand(nearYaku, decomposition)
     : { id: 'closedRonWithoutRiichi', tileIdx: [] };
   return {
     valid: false,
     isOpen,
     ...decomposition,
-    uncountedDoraHan: sumHan(dora),
+    uncountedDoraHan: doraHan,
     noYakuReason,
     nearYaku,
   };

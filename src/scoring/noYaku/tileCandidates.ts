@@ -21,6 +21,7 @@ const WHOLE_HAND_YAKU: readonly YakuId[] = [
 /** Yaku that consist of particular sets, so that one tile can be missing from them. */
 const PATTERN_YAKU: readonly YakuId[] = [
   'iipeikou',
+  'yakuhai',
   'chiitoitsu',
   'toitoi',
   'sanankou',
@@ -131,34 +132,40 @@ function listSubstitutes(
     : [];
 }
 
+function proposeSubstitutes(input: ScoringInput, set: HandSet, tileIndex: number): Candidate[] {
+  const { code } = listHandTiles(input.hand)[tileIndex];
+  const tileIdx = [tileIndex];
+  return listSubstitutes(input, set, tileIndex)
+    .filter(replacement => replacement !== code)
+    .flatMap((replacement): Candidate[] => {
+      const change = createChange(tileIdx, replacement);
+      return [
+        {
+          yakuIds: WHOLE_HAND_YAKU,
+          change,
+          explanation: { cause: 'blockingTile', code, replacement },
+          tileIdx,
+        },
+        {
+          yakuIds: PATTERN_YAKU,
+          change,
+          explanation: { cause: 'missingTile', code, replacement },
+          tileIdx,
+        },
+      ];
+    });
+}
+
+/** Proposes the other waits, since often only one of them gives the hand a yaku. */
+export function proposeOtherWinTile(
+  input: ScoringInput,
+  { sets, winSetIndex }: Decomposition,
+): Candidate[] {
+  return proposeSubstitutes(input, sets[winSetIndex], listHandTiles(input.hand).length - 1);
+}
+
 export function proposeOtherTile(input: ScoringInput, { sets }: Decomposition): Candidate[] {
-  const tiles = listHandTiles(input.hand);
-
-  function createCandidates(tileIndex: number, replacement: TileCode): Candidate[] {
-    const { code } = tiles[tileIndex];
-    const tileIdx = [tileIndex];
-    const change = createChange(tileIdx, replacement);
-    return [
-      {
-        yakuIds: WHOLE_HAND_YAKU,
-        change,
-        explanation: { cause: 'blockingTile', code, replacement },
-        tileIdx,
-      },
-      {
-        yakuIds: PATTERN_YAKU,
-        change,
-        explanation: { cause: 'missingTile', code, replacement },
-        tileIdx,
-      },
-    ];
-  }
-
   return sets.flatMap(set =>
-    set.tileIdx.flatMap(tileIndex =>
-      listSubstitutes(input, set, tileIndex)
-        .filter(replacement => replacement !== tiles[tileIndex].code)
-        .flatMap(replacement => createCandidates(tileIndex, replacement)),
-    ),
+    set.tileIdx.flatMap(tileIndex => proposeSubstitutes(input, set, tileIndex)),
   );
 }
