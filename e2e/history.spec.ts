@@ -91,6 +91,14 @@ test('a tap reopens the score as saved', async ({ page }) => {
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 });
 
+test('tiles have no labels when the setting is off', async ({ page }) => {
+  await openApp(page, { historyEntryCount: 1, settings: { hasTileLabels: false } });
+  await openHistory(page);
+  await getHistoryRows(page).locator('path[transform]').first().waitFor();
+
+  await expect(getHistoryRows(page).locator('svg text')).toHaveCount(0);
+});
+
 test.describe('after saving a picked hand worth 2,000', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page);
@@ -104,6 +112,12 @@ test.describe('after saving a picked hand worth 2,000', () => {
     await getScoreButton(page).click();
 
     await expect(page.getByRole('button', { name: 'Saved' })).toBeDisabled();
+  });
+
+  test('its tiles have labels in History', async ({ page }) => {
+    await openApp(page, { route: { name: 'History' } });
+
+    await expect(getHistoryRows(page).locator('svg text')).toHaveText('12356734522678');
   });
 
   test('editing and saving it again leaves the first entry unchanged', async ({ page }) => {

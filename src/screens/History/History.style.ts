@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 
 export default StyleSheet.create({
   clearButton: {
@@ -9,16 +9,4 @@ export default StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
   },
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: sizes.screenPadding,
-    marginBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.control,
-    backgroundColor: colors.track,
-  },
-  noticeText: { flex: 1 },
 });

@@ -102,6 +102,27 @@ describe('with one entry', () => {
   });
 });
 
+describe('after deleting one of two entries', () => {
+  beforeEach(async () => {
+    await renderHistory([ENTRY, { ...ENTRY, id: 'other-entry' }]);
+    await deleteFirstRow();
+  });
+
+  it('ignores the second tap of a double tap', async () => {
+    await pressButton(ROW_NAME);
+
+    expect(screen.queryByRole('button', { name: 'Show table' })).toBeNull();
+  });
+
+  it('opens the remaining entry a second later', async () => {
+    act(() => jest.advanceTimersByTime(1000));
+
+    await pressButton(ROW_NAME);
+
+    expect(screen.getByRole('button', { name: 'Show table' })).toBeOnTheScreen();
+  });
+});
+
 it('reopens the stored result without scoring the hand again', async () => {
   await renderHistory([{ ...ENTRY, result: { ...ENTRY.result, points: 2100 } }]);
 

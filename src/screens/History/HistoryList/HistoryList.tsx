@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import type { Swipeable } from 'react-native-gesture-handler';
@@ -9,9 +8,11 @@ import type { HistoryEntry } from '../../../store/history/historyEntry';
 import { useHistoryStore } from '../../../store/StoresContext';
 import EntryRow from '../EntryRow/EntryRow';
 import { createHistoryItems, type HistoryItem } from '../historyItems';
+import UnreadableNotice from '../UnreadableNotice/UnreadableNotice';
 import { useDateLabels } from '../useDateLabels';
 import styles from './HistoryList.style';
 import ListFooter from './ListFooter';
+import { useEntryActions } from './useEntryActions';
 
 /** In dp. FlashList mounts twice this much off screen, which delays the visible tile faces. */
 const DRAW_DISTANCE = 200;
@@ -25,18 +26,11 @@ interface HistoryListProps {
 }
 
 function HistoryList({ entries }: HistoryListProps): ReactElement {
-  const navigation = useNavigation();
   const dateLabels = useDateLabels();
   const loadNextPage = useHistoryStore(state => state.loadNextPage);
-  const deleteEntry = useHistoryStore(state => state.deleteEntry);
+  const { openEntry, deleteEntry } = useEntryActions();
   const openRowRef = useRef<Swipeable>(null);
   const items = useMemo(() => createHistoryItems(entries, dateLabels), [entries, dateLabels]);
-
-  const openEntry = useCallback(
-    ({ hand, context, rules, result, source }: HistoryEntry) =>
-      navigation.navigate('Result', { origin: 'history', hand, context, rules, result, source }),
-    [navigation],
-  );
 
   const renderItem = useCallback<ListRenderItem<HistoryItem>>(
     ({ item }) =>
@@ -61,6 +55,7 @@ function HistoryList({ entries }: HistoryListProps): ReactElement {
         renderItem={renderItem}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
+        ListHeaderComponent={UnreadableNotice}
         ListFooterComponent={ListFooter}
         contentContainerStyle={styles.content}
         drawDistance={DRAW_DISTANCE}

@@ -18,7 +18,7 @@ interface HistoryPlaceholderProps {
   isLoading: boolean;
 }
 
-/** Takes the list's position while no entry is loaded. */
+/** Replaces the list while no entry is loaded. */
 export default function HistoryPlaceholder({ isLoading }: HistoryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
