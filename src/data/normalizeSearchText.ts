@@ -1,5 +1,8 @@
 const LATIN_DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
-const SEPARATOR_PATTERN = /[\s\u2010-\u2015\-'’・]/g;
+const PLURAL_SUFFIX_PATTERN = /([a-z]{3})s\b/g;
+/** Latin letters that a Japanese IME has not yet converted to kana, as in `りーch`. */
+const PENDING_ROMAJI_PATTERN = /([ぁ-ゖー])[a-z]{1,2}$/;
+const SEPARATOR_PATTERN = /[\s\u2010-\u2015\-_/'‘’"“”.,?!・、。「」]/g;
 const KATAKANA_PATTERN = /[ァ-ヶ]/g;
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
@@ -26,13 +29,15 @@ const SPELLING_REPLACEMENTS: readonly [RegExp, string][] = [
   [/([ぁ-ゖ])ー+/g, '$1'],
 ];
 
-/** Removes differences of case, character width, diacritics, separators and kana script. */
+/** Removes differences of case, width, diacritics, plurals, punctuation and kana script. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(LATIN_DIACRITIC_PATTERN, '')
     .normalize('NFC')
     .toLowerCase()
+    .replace(PLURAL_SUFFIX_PATTERN, '$1')
+    .replace(PENDING_ROMAJI_PATTERN, '$1')
     .replace(SEPARATOR_PATTERN, '')
     .replace(KATAKANA_PATTERN, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 }

@@ -22,6 +22,11 @@ describe.each([
     'riiti',
     'りいち',
     '　リーチ　',
+    'riichi?',
+    '“riichi”',
+    '「リーチ」',
+    'りーち。',
+    'what is riichi',
   ])('ranks riichi first for "%s"', query => {
     expect(searchEntries(query)[0].id).toBe('riichi');
   });
@@ -43,6 +48,7 @@ describe('searchYaku', () => {
   it.each([
     ['all simples', 'tanyao'],
     ['断幺九', 'tanyao'],
+    ['たんｙ', 'tanyao'],
     ['ﾋﾟﾝﾌ', 'pinfu'],
     ['pinhu', 'pinfu'],
     ['īpēkō', 'iipeikou'],
@@ -65,6 +71,19 @@ describe('searchYaku', () => {
     expect(searchYaku('riichi').map(entry => entry.id)).toEqual(['riichi', 'doubleRiichi']);
   });
 
+  it.each([
+    ['yakuman', 12],
+    ['役満', 12],
+    ['2 han', 11],
+    ['３翻', 3],
+  ])('returns the group of "%s", which has %d yaku', (query, expectedCount) => {
+    expect(searchYaku(query)).toHaveLength(expectedCount);
+  });
+
+  it('does not match a phonetic key inside an unrelated word', () => {
+    expect(searchYaku('call').map(entry => entry.id)).not.toContain('iipeikou');
+  });
+
   it('searches the rules when no name matches', () => {
     expect(searchYaku('25 fu').map(entry => entry.id)).toEqual(['chiitoitsu']);
   });
@@ -82,6 +101,11 @@ describe('searchTerms', () => {
   it.each([
     ['self draw', 'tsumo'],
     ['tempai', 'tenpai'],
+    ['dragons', 'dragon'],
+    ['honours', 'honor'],
+    ['kans', 'kan'],
+    ['point sticks', 'pointStick'],
+    ['red fives', 'redDora'],
     ['chow', 'chi'],
     ['bam', 'suit'],
     ['east round', 'roundWind'],

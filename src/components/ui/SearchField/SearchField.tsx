@@ -11,6 +11,8 @@ import Icon from '../Icon/Icon';
 import IconButton from '../IconButton/IconButton';
 import styles from './SearchField.style';
 
+const MAX_QUERY_LENGTH = 100;
+
 interface SearchFieldProps {
   ref: Ref<TextInput>;
   /** The placeholder and the accessible name. */
@@ -46,6 +48,7 @@ export default function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"
+        maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.input,
