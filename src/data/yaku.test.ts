@@ -70,6 +70,26 @@ describe('getValidExample', () => {
 
     expect(formatTiles(example, example.markedTileIndexes)).toBe('R R R');
   });
+
+  it('marks the winning tile of a yaku that depends on its source', () => {
+    const example = getValidExample(getYakuEntry('rinshan'));
+
+    expect(formatTiles(example, example.markedTileIndexes)).toBe('6s');
+  });
+
+  it('marks only the 1s, 9s and honors of chanta', () => {
+    const example = getValidExample(getYakuEntry('chanta'));
+
+    expect(formatTiles(example, example.markedTileIndexes)).toBe('1m 9p W W W 9s 9s 1s');
+  });
+
+  it('marks no tile only if the yaku depends on none', () => {
+    const unmarkedEntries = YAKU_ENTRIES.filter(
+      entry => getValidExample(entry).markedTileIndexes.length === 0,
+    );
+
+    expect(unmarkedEntries.map(entry => entry.id)).toEqual(['riichi', 'doubleRiichi', 'tenhou']);
+  });
 });
 
 describe('getInvalidExample', () => {

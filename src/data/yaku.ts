@@ -1,5 +1,6 @@
 import type { Localized } from '../localization/languages';
 import { DEFAULT_RULES } from '../scoring/defaults';
+import { listHandTiles, TILE_INFO } from '../scoring/tiles';
 import type { YakuHan } from '../scoring/yaku/yakuDefinition';
 import type { YakuId } from '../scoring/yaku/yakuIds';
 import { YAKU_HAN } from '../scoring/yaku/yakuList';
@@ -48,6 +49,20 @@ export interface YakuExample extends Example {
   markedTileIndexes: number[];
 }
 
+/** The engine gives these yaku no tiles, but each depends on where the winning tile came from. */
+const WIN_TILE_YAKU_IDS: readonly YakuId[] = [
+  'menzenTsumo',
+  'ippatsu',
+  'haitei',
+  'houtei',
+  'rinshan',
+  'chankan',
+  'chiihou',
+];
+
+/** The engine gives these yaku every tile, but only the 1s, 9s and honors show the pattern. */
+const OUTSIDE_HAND_YAKU_IDS: readonly YakuId[] = ['chanta', 'junchan'];
+
 /** In the order of yaku.json: by closed han, then the most common first. */
 export const YAKU_ENTRIES: readonly YakuEntry[] = (yakuJson as YakuSource[]).map(source => ({
   ...source,
@@ -65,11 +80,21 @@ export function getYakuEntry(id: YakuId): YakuEntry {
   return getEntryById(YAKU_ENTRIES, id);
 }
 
+function findYakuTileIndexes(id: YakuId, example: Example): number[] {
+  const tiles = listHandTiles(example.hand);
+  if (WIN_TILE_YAKU_IDS.includes(id)) {
+    return [tiles.length - 1];
+  }
+  if (OUTSIDE_HAND_YAKU_IDS.includes(id)) {
+    return [...tiles.keys()].filter(index => TILE_INFO[tiles[index].code].category !== 'simple');
+  }
+  return scoreExample(example).yaku.flatMap(yaku => (yaku.id === id ? yaku.tileIdx : []));
+}
+
 /** The example carries its own rules, so it opens under any settings. */
 export function getValidExample({ id, validExample }: YakuEntry): YakuExample {
   const example = createExample(validExample, DEFAULT_RULES);
-  const matchingYaku = scoreExample(example).yaku.filter(yaku => yaku.id === id);
-  return { ...example, markedTileIndexes: matchingYaku.flatMap(yaku => yaku.tileIdx) };
+  return { ...example, markedTileIndexes: findYakuTileIndexes(id, example) };
 }
 
 /**

@@ -19,15 +19,13 @@ import {
 } from '../../data/yaku';
 import { useLanguage } from '../../localization/LanguageContext';
 import type { RouteProps } from '../../navigation/routes';
-import { listHandTiles } from '../../scoring/tiles';
 import YakuHeading from './YakuHeading';
 
 function getValidEmphasis(
-  { hand, markedTileIndexes }: YakuExample,
+  { markedTileIndexes }: YakuExample,
   tileIndex: number,
 ): TileEmphasis | undefined {
-  // A yaku of the situation, or of the whole hand, has no tiles that stand out from the others.
-  if (markedTileIndexes.length === 0 || markedTileIndexes.length === listHandTiles(hand).length) {
+  if (markedTileIndexes.length === 0) {
     return undefined;
   }
   return markedTileIndexes.includes(tileIndex) ? 'highlighted' : 'dimmed';

@@ -9,7 +9,7 @@ import Pill from '../../ui/Pill/Pill';
 import HandView from '../HandView/HandView';
 import TileView, { type TileEmphasis } from '../TileView/TileView';
 import styles from './ExampleHand.style';
-import { formatWinType, listSituationLabels } from './situationLabels';
+import { formatWinType, listSituationLabels, listWindLabels } from './situationLabels';
 
 const MAX_TILE_WIDTH = 34;
 const WIN_TILE_WIDTH = 21;
@@ -39,7 +39,10 @@ export default function ExampleHand({ example, getEmphasis }: ExampleHandProps):
           <TileView tile={example.hand.winTile} width={WIN_TILE_WIDTH} />
           <AppText variant="captionStrong">{formatWinType(example.context, t)}</AppText>
         </View>
-        {listSituationLabels(example, t).map(label => (
+        {listSituationLabels(example.context, t).map(label => (
+          <Pill key={label} tone="accent" label={label} />
+        ))}
+        {listWindLabels(example, t).map(label => (
           <Pill key={label} label={label} />
         ))}
       </View>
