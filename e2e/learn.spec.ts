@@ -4,11 +4,18 @@ import { openApp } from './support/openApp';
 
 const DORA_LESSON = { route: { name: 'Lesson', params: { lessonId: 'dora' } } };
 
-async function swipePage(page, startX, endX) {
-  await page.mouse.move(startX, 250);
+async function swipePage(page, startX, endX, y = 250) {
+  await page.mouse.move(startX, y);
   await page.mouse.down();
-  await page.mouse.move(endX, 250, { steps: 8 });
+  await page.mouse.move(endX, y, { steps: 8 });
   await page.mouse.up();
+}
+
+async function openQuestion(page, lessonId) {
+  await openApp(page, { route: { name: 'Lesson', params: { lessonId } } });
+  for (let pageIndex = 0; pageIndex < 5; pageIndex++) {
+    await page.getByRole('button', { name: 'Next' }).click();
+  }
 }
 
 test('a left swipe opens the next lesson page', async ({ page }) => {
@@ -28,12 +35,21 @@ test('a right swipe opens the previous lesson page', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Look one tile ahead' })).toBeInViewport();
 });
 
+test('a swipe that starts on an answer does not select it', async ({ page }) => {
+  await openQuestion(page, 'dora');
+  const answer = page.getByRole('radio', { name: '9 of circles' });
+  await answer.hover();
+  const { y, height } = await answer.boundingBox();
+
+  await swipePage(page, 80, 320, y + height / 2);
+  await page.getByRole('button', { name: 'Next' }).click();
+
+  await expect(answer).not.toBeChecked();
+});
+
 test('the feedback of an answer scrolls into view on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
-  await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'rounds' } } });
-  for (let pageIndex = 0; pageIndex < 5; pageIndex++) {
-    await page.getByRole('button', { name: 'Next' }).click();
-  }
+  await openQuestion(page, 'rounds');
 
   await page.getByRole('radio', { name: 'East wind' }).click();
 

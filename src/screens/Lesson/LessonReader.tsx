@@ -52,9 +52,14 @@ export default function LessonReader({
       : { ...action, label: t('learn.lesson.chooseAnswer'), disabled: true };
   }
 
-  function renderPage(index: number): ReactElement {
+  function renderPage(index: number, isActive: boolean): ReactElement {
     return index === questionIndex ? (
-      <QuestionPage question={lesson.question} answer={answer} onAnswer={selectAnswer} />
+      <QuestionPage
+        question={lesson.question}
+        answer={answer}
+        disabled={!isActive}
+        onAnswer={selectAnswer}
+      />
     ) : (
       <TopicPage page={lesson.pages[index]} />
     );

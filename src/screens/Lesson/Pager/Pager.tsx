@@ -14,7 +14,8 @@ import { usePageSwipe } from './usePageSwipe';
 interface PagerProps extends Paging {
   /** Scrolls to the end of the page whenever its height changes. */
   isAnchoredToEnd: boolean;
-  renderPage(pageIndex: number): ReactElement;
+  /** `isActive` is false for an adjacent page, and for every page during a swipe. */
+  renderPage(pageIndex: number, isActive: boolean): ReactElement;
 }
 
 export default function Pager({
@@ -25,7 +26,7 @@ export default function Pager({
   const { pageIndex, pageCount } = paging;
   const isMotionReduced = useReducedMotion();
   const pageWidth = useScreenLayout().contentWidth + 2 * sizes.screenPadding;
-  const { position, gesture } = usePageSwipe(paging, pageWidth);
+  const { position, gesture, isSwiping } = usePageSwipe(paging, pageWidth);
   const scrollViewRef = useRef<ScrollView>(null);
   // The adjacent pages mount in a later render, so they do not delay the visible page.
   const preloadIndex = useDeferredValue<number | null>(pageIndex, null);
@@ -66,7 +67,7 @@ export default function Pager({
                     { width: pageWidth, left: index * pageWidth },
                   ]}
                 >
-                  {renderPage(index)}
+                  {renderPage(index, index === pageIndex && !isSwiping)}
                 </View>
               ))}
             </Animated.View>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Animated, useAnimatedValue } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
@@ -12,6 +12,7 @@ interface PageSwipe {
   /** In pages: 1.5 is halfway between the second page and the third. */
   position: Animated.Value;
   gesture: PanGesture;
+  isSwiping: boolean;
 }
 
 export function usePageSwipe(
@@ -20,6 +21,7 @@ export function usePageSwipe(
 ): PageSwipe {
   const isMotionReduced = useReducedMotion();
   const position = useAnimatedValue(pageIndex);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const snapToPage = useCallback(
     (index: number) => {
@@ -40,6 +42,7 @@ export function usePageSwipe(
         .runOnJS(true)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => setIsSwiping(true))
         .onUpdate(({ translationX }) =>
           position.setValue(getDragPosition({ pageIndex, pageCount }, translationX / pageWidth)),
         )
@@ -49,9 +52,11 @@ export function usePageSwipe(
             : pageIndex;
           snapToPage(targetIndex);
           onChangePage(targetIndex);
+          // One frame later, so that the release itself cannot count as a press on the page.
+          requestAnimationFrame(() => setIsSwiping(false));
         }),
     [pageIndex, pageCount, pageWidth, position, snapToPage, onChangePage],
   );
 
-  return { position, gesture };
+  return { position, gesture, isSwiping };
 }

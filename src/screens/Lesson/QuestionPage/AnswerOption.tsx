@@ -15,12 +15,14 @@ const GROUP_TILE_WIDTH = 29;
 interface AnswerOptionProps {
   option: LessonOption;
   isSelected: boolean;
+  disabled: boolean;
   onPress(): void;
 }
 
 export default function AnswerOption({
   option,
   isSelected,
+  disabled,
   onPress,
 }: AnswerOptionProps): ReactElement {
   const language = useLanguage();
@@ -34,6 +36,7 @@ export default function AnswerOption({
       aria-label={label}
       haptic={option.isCorrect ? 'confirmation' : 'rejection'}
       style={[styles.option, isSelected && (option.isCorrect ? styles.correct : styles.incorrect)]}
+      disabled={disabled}
       onPress={onPress}
     >
       {option.kind === 'text' ? (

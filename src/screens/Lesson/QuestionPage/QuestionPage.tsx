@@ -23,12 +23,14 @@ const COMPACT_PICTURE_HEIGHT = 164;
 interface QuestionPageProps {
   question: LessonQuestion;
   answer: LessonOption | null;
+  disabled: boolean;
   onAnswer(option: LessonOption): void;
 }
 
 export default function QuestionPage({
   question,
   answer,
+  disabled,
   onAnswer,
 }: QuestionPageProps): ReactElement {
   const { t } = useTranslation();
@@ -63,6 +65,7 @@ export default function QuestionPage({
             key={option.id}
             option={option}
             isSelected={option === answer}
+            disabled={disabled}
             onPress={() => selectOption(option)}
           />
         ))}
