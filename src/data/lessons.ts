@@ -28,11 +28,18 @@ export interface LessonPayment {
   label: Localized<string>;
 }
 
+export interface LessonSeats {
+  roundWind: WinContext['roundWind'];
+  highlightedSeat: Wind;
+  /** Says why `highlightedSeat` is highlighted. */
+  label?: Localized<string>;
+}
+
 export type LessonPicture =
   | { kind: 'tiles'; groups: LessonTileGroup[] }
   | { kind: 'dora'; pairs: LessonDoraPair[] }
   | { kind: 'sticks'; payments: LessonPayment[] }
-  | { kind: 'seats'; roundWind: WinContext['roundWind']; highlightedSeat: Wind };
+  | ({ kind: 'seats' } & LessonSeats);
 
 export interface LessonPage {
   id: string;

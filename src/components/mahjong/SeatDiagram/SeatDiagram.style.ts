@@ -31,5 +31,6 @@ export default StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  stackedSeat: { flexDirection: 'column', flexWrap: 'nowrap', rowGap: 2, paddingTop: spacing.sm },
   selectedSeat: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 });

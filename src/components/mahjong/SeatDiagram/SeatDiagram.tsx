@@ -11,24 +11,39 @@ import Icon from '../../ui/Icon/Icon';
 import TileGraphic from '../TileView/TileGraphic';
 import styles from './SeatDiagram.style';
 
-const TILE_WIDTH = 24;
+const DEFAULT_TILE_WIDTH = 24;
 
 interface SeatProps {
   wind: Wind;
   selectedSeat?: Wind | null;
+  /** A second line under the name of `selectedSeat`. */
+  selectedSeatLabel?: string;
+  /** When set, each tile has this width and is above its name instead of beside it. */
+  stackedTileWidth?: number;
   /** Makes the seats radio buttons. */
   onSelectSeat?(wind: Wind): void;
 }
 
-function Seat({ wind, selectedSeat, onSelectSeat }: SeatProps): ReactElement {
+function Seat({
+  wind,
+  selectedSeat,
+  selectedSeatLabel,
+  stackedTileWidth,
+  onSelectSeat,
+}: SeatProps): ReactElement {
   const { t } = useTranslation();
   const isSelected = wind === selectedSeat;
-  const style = [styles.seat, isSelected && styles.selectedSeat];
+  const style = [
+    styles.seat,
+    stackedTileWidth !== undefined && styles.stackedSeat,
+    isSelected && styles.selectedSeat,
+  ];
   const content = (
     <>
-      <TileGraphic code={wind} red={false} width={TILE_WIDTH} />
-      <AppText variant="captionStrong" color={isSelected ? colors.accent : colors.text}>
+      <TileGraphic code={wind} red={false} width={stackedTileWidth ?? DEFAULT_TILE_WIDTH} />
+      <AppText variant="captionStrong" color={isSelected ? colors.accent : colors.text} isCentered>
         {t(`common.seats.${wind}`)}
+        {isSelected && selectedSeatLabel && `\n${selectedSeatLabel}`}
       </AppText>
     </>
   );

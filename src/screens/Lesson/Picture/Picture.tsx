@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 
-import SeatDiagram from '../../../components/mahjong/SeatDiagram/SeatDiagram';
 import Card from '../../../components/ui/Card/Card';
 import Glow from '../../../components/ui/Glow/Glow';
 import type { LessonPicture } from '../../../data/lessons';
@@ -8,6 +7,7 @@ import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import DoraPicture from './DoraPicture';
 import styles from './Picture.style';
 import type { PictureSize } from './pictureLayout';
+import SeatsPicture from './SeatsPicture';
 import SticksPicture from './SticksPicture';
 import TilesPicture from './TilesPicture';
 
@@ -15,6 +15,8 @@ interface PictureProps {
   picture: LessonPicture;
   /** The content is sized to fit. The card grows only for enlarged text. */
   height: number;
+  /** Defaults to the width of the screen's content. */
+  width?: number;
 }
 
 function renderContent(picture: LessonPicture, size: PictureSize): ReactElement {
@@ -26,18 +28,19 @@ function renderContent(picture: LessonPicture, size: PictureSize): ReactElement 
     case 'sticks':
       return <SticksPicture payments={picture.payments} size={size} />;
     case 'seats':
-      return <SeatDiagram roundWind={picture.roundWind} selectedSeat={picture.highlightedSeat} />;
+      return <SeatsPicture seats={picture} size={size} />;
   }
 }
 
-function Picture({ picture, height }: PictureProps): ReactElement {
+function Picture({ picture, height, width }: PictureProps): ReactElement {
   const { contentWidth, cardContentWidth } = useScreenLayout();
+  const cardWidth = width ?? contentWidth;
   const cardInset = contentWidth - cardContentWidth;
 
   return (
-    <Card style={[styles.card, { minHeight: height }]}>
-      <Glow width={contentWidth} height={height} />
-      {renderContent(picture, { width: cardContentWidth, height: height - cardInset })}
+    <Card style={[styles.card, { width: cardWidth, minHeight: height }]}>
+      <Glow width={cardWidth} height={height} />
+      {renderContent(picture, { width: cardWidth - cardInset, height: height - cardInset })}
     </Card>
   );
 }

@@ -18,11 +18,18 @@ interface TilesPictureProps {
   size: PictureSize;
 }
 
-function getEmphasis(group: LessonTileGroup, tileIndex: number): TileEmphasis | undefined {
+function getEmphasis(
+  group: LessonTileGroup,
+  tileIndex: number,
+  hasHighlight: boolean,
+): TileEmphasis | undefined {
   if (group.isInvalid) {
     return 'invalid';
   }
-  return group.highlightedTileIndexes?.includes(tileIndex) ? 'highlighted' : undefined;
+  if (group.highlightedTileIndexes) {
+    return group.highlightedTileIndexes.includes(tileIndex) ? 'highlighted' : 'dimmed';
+  }
+  return hasHighlight && !group.label ? 'dimmed' : undefined;
 }
 
 function getLabelColor(group: LessonTileGroup): string {
@@ -35,6 +42,7 @@ function getLabelColor(group: LessonTileGroup): string {
 export default function TilesPicture({ groups, size }: TilesPictureProps): ReactElement {
   const language = useLanguage();
   const tileWidth = fitTileWidthToGroups(groups, size);
+  const hasHighlight = groups.some(group => group.highlightedTileIndexes);
 
   return (
     <View style={styles.groups}>
@@ -46,12 +54,12 @@ export default function TilesPicture({ groups, size }: TilesPictureProps): React
               tiles={tiles}
               tileWidth={tileWidth}
               meldType={group.meldType}
-              emphases={tiles.map((_, tileIndex) => getEmphasis(group, tileIndex))}
+              emphases={tiles.map((_, tileIndex) => getEmphasis(group, tileIndex, hasHighlight))}
             />
             {group.label && (
               <View style={styles.label}>
                 {group.isInvalid && <Icon icon={X} size={15} color={colors.invalid} />}
-                <AppText variant="captionStrong" color={getLabelColor(group)}>
+                <AppText variant="captionStrong" color={getLabelColor(group)} isCentered>
                   {group.label[language]}
                 </AppText>
               </View>

@@ -1,5 +1,5 @@
 import { getGroupWidth } from '../../../components/mahjong/TileGroup/tileGroupLayout';
-import { fitStickWidth, fitTileWidthToGroups } from './pictureLayout';
+import { fitStackedSeatTileWidth, fitStickWidth, fitTileWidthToGroups } from './pictureLayout';
 
 const HAND_GROUPS = ['234m', '567p', '789s', 'RRR', '22p'].map(tiles => ({ tiles }));
 
@@ -16,6 +16,14 @@ it.each([
   [316, 50],
 ])('fits a hand in a height of %d dp with %d dp tiles', (height, expectedWidth) => {
   expect(fitTileWidthToGroups(HAND_GROUPS, { width: 328, height })).toBe(expectedWidth);
+});
+
+it('enlarges the seat tiles in a tall picture', () => {
+  expect(fitStackedSeatTileWidth(316)).toBe(40);
+});
+
+it('does not stack the seats in a short picture', () => {
+  expect(fitStackedSeatTileWidth(210)).toBeUndefined();
 });
 
 it('narrows the sticks of a payment that needs many of them', () => {

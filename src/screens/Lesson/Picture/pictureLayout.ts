@@ -19,6 +19,11 @@ const MAX_STICK_WIDTH = 220;
 const STICK_WIDTH_PER_ROW_HEIGHT = 4.5;
 const PAYMENT_HEADING_HEIGHT = 62;
 
+const MIN_STACKED_SEAT_TILE_WIDTH = 26;
+const MAX_STACKED_SEAT_TILE_WIDTH = 64;
+/** The names, labels and padding of the three rows of seats. */
+const SEAT_TEXT_HEIGHT = 122;
+
 export interface PictureSize {
   width: number;
   height: number;
@@ -46,6 +51,14 @@ export function fitTileWidthToGroups(
       .tileWidth;
   });
   return Math.min(Math.max(...tileWidths), Math.floor(width / MAX_GROUP_WIDTH_IN_TILES));
+}
+
+/** Returns undefined if `height` is too small for tiles above the seat names. */
+export function fitStackedSeatTileWidth(height: number): number | undefined {
+  const tileWidth = fitTileWidthToHeight(height - SEAT_TEXT_HEIGHT, 3);
+  return tileWidth < MIN_STACKED_SEAT_TILE_WIDTH
+    ? undefined
+    : Math.min(tileWidth, MAX_STACKED_SEAT_TILE_WIDTH);
 }
 
 /** Returns the largest stick width at which each payment fits in its own column of `size`. */
