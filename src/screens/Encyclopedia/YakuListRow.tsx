@@ -45,13 +45,13 @@ function YakuListRow({ entry, onOpen }: YakuListRowProps): ReactElement {
       <View style={styles.text}>
         <View style={styles.line}>
           <AppText variant="heading">{name}</AppText>
-          <AppText variant="captionStrong" color={colors.accent}>
+          <AppText variant="captionStrong" color={colors.accent} style={styles.detail}>
             {formatYakuHan(entry.closedHan, t)}
           </AppText>
         </View>
         <View style={styles.line}>
           <AppText variant="caption">{plainName}</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
+          <AppText variant="caption" color={colors.textSecondary} style={styles.detail}>
             {t(`learn.yaku.frequencies.${entry.frequency}`)}
           </AppText>
         </View>

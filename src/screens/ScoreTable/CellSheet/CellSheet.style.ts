@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../../styles/theme';
 
 export default StyleSheet.create({
-  header: { flexDirection: 'row', paddingLeft: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.xs },
   title: {
     flex: 1,
     minHeight: sizes.touchTarget,
@@ -13,4 +13,5 @@ export default StyleSheet.create({
     alignContent: 'center',
     gap: spacing.sm,
   },
+  pills: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

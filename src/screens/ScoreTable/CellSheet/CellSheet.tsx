@@ -69,13 +69,17 @@ export default function CellSheet({
             <AppText role="heading" variant="title">
               {formatCellName(cell, t)}
             </AppText>
-            <Pill label={t(isDealer ? 'learn.scoreTable.dealer' : 'learn.scoreTable.nonDealer')} />
-            {reachesManganByFu && (
+            <View style={styles.pills}>
               <Pill
-                tone="accent"
-                label={t(score.isKiriage ? 'learn.scoreTable.roundedUp' : 'common.limits.mangan')}
+                label={t(isDealer ? 'learn.scoreTable.dealer' : 'learn.scoreTable.nonDealer')}
               />
-            )}
+              {reachesManganByFu && (
+                <Pill
+                  tone="accent"
+                  label={t(score.isKiriage ? 'learn.scoreTable.roundedUp' : 'common.limits.mangan')}
+                />
+              )}
+            </View>
           </View>
           <IconButton icon={X} label={t('common.close')} onPress={() => setCloseReason('cancel')} />
         </View>
