@@ -63,3 +63,7 @@ export function findLastSlot(draft: Draft): Slot | null {
   const area = areas.find(candidate => countItems(draft, candidate) > 0);
   return area ? { area, index: countItems(draft, area) - 1 } : null;
 }
+
+export function isEmptyDraft(draft: Draft): boolean {
+  return findLastSlot(draft) === null;
+}

@@ -1,5 +1,6 @@
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { formatDraft, parseScan } from '../../dev/testing/drafts';
+import { PINFU_TSUMO_INPUT } from '../../dev/testing/resultFixtures';
 import { createContext, DEFAULT_RULES } from '../scoring/defaults';
 import { parseHand, parseTiles } from '../scoring/notation';
 import { createDraftStore } from './draftStore';
@@ -47,7 +48,6 @@ describe('prepareManualEntry', () => {
 
 describe.each([
   ['startNewHand', undefined],
-  ['clearHand', undefined],
   ['loadScan', parseScan('123m')],
 ])('%s', (action, argument) => {
   it('resets the answers', () => {
@@ -93,13 +93,33 @@ describe('undoEdit', () => {
     });
   });
 
-  it('restores a cleared hand under its draftId', () => {
+  it.each([
+    ['startNewHand', []],
+    ['loadScan', [parseScan('456p')]],
+    ['loadHand', [PINFU_TSUMO_INPUT, 'manual']],
+  ])('restores the unfinished hand that %s replaced', (action, actionArguments) => {
     enterTiles('123m');
     const { draftId } = getState();
-    getState().clearHand();
+    getState()[action](...actionArguments);
     getState().undoEdit();
 
     expect(getState()).toMatchObject({ draftId, draft: { concealed: parseTiles('123m') } });
+  });
+
+  it('keeps a scan that replaced an empty draft', () => {
+    getState().loadScan(parseScan('456p'));
+    getState().undoEdit();
+
+    expect(formatDraft(getState().draft)).toBe('456p');
+  });
+
+  it('keeps a scan that replaced a scored hand', () => {
+    enterTiles('123m');
+    getState().markScored();
+    getState().loadScan(parseScan('456p'));
+    getState().undoEdit();
+
+    expect(formatDraft(getState().draft)).toBe('456p');
   });
 
   it('takes back only the fourth copy during a kan question', () => {

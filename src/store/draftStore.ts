@@ -11,7 +11,7 @@ import {
   type EditorState,
   type EntryMode,
 } from '../editor/editorState';
-import { isSameSlot, type Slot } from '../editor/slots';
+import { isEmptyDraft, isSameSlot, type Slot } from '../editor/slots';
 import { clearSlot } from '../editor/tileEdits';
 import type { HandSource } from '../navigation/routes';
 import type { RecognizedTile } from '../protocol/scan';
@@ -45,19 +45,26 @@ export interface DraftState extends DraftData {
   clearSlot(slot: Slot): void;
   /** Replaces the draft as one undoable edit. */
   applyEdit(editedDraft: Draft, cursor?: Cursor): void;
-  /** Like `startNewHand`, but undoable. */
-  clearHand(): void;
   undoEdit(): void;
   updateAnswers(changes: Partial<Answers>): void;
   markScored(): void;
 }
 
-function createDraftData(draft: Draft): DraftData {
-  return { draft, draftId: uuid.v4(), cursor: AUTOMATIC_CURSOR, undoStack: [], isScored: false };
+export function hasUnfinishedHand({ draft, isScored }: DraftData): boolean {
+  return !isScored && !isEmptyDraft(draft);
+}
+
+function createDraftData(draft: Draft, undoStack: readonly Snapshot[]): DraftData {
+  return { draft, draftId: uuid.v4(), cursor: AUTOMATIC_CURSOR, undoStack, isScored: false };
 }
 
 function pushSnapshot({ undoStack, draft, draftId }: DraftData): Snapshot[] {
   return [...undoStack, { draft, draftId }].slice(-MAX_UNDO_COUNT);
+}
+
+/** Starts another hand. `undoEdit` restores the replaced one. */
+function replaceHand(data: DraftData, draft: Draft): DraftData {
+  return createDraftData(draft, isEmptyDraft(data.draft) ? data.undoStack : pushSnapshot(data));
 }
 
 function popSnapshot({ undoStack, cursor }: DraftData, rules: RuleSettings): Partial<DraftData> {
@@ -96,17 +103,21 @@ export function createDraftStore(settingsStore: StoreApi<SettingsState>): StoreA
   const getRules = (): RuleSettings => settingsStore.getState().rules;
 
   const draftStore = createStore<DraftState>((set, get) => ({
-    ...createDraftData(EMPTY_DRAFT),
-    startNewHand: () => set(createDraftData(EMPTY_DRAFT)),
+    ...createDraftData(EMPTY_DRAFT, []),
+    startNewHand: () => set(state => replaceHand(state, EMPTY_DRAFT)),
     prepareManualEntry() {
       if (get().isScored) {
         get().startNewHand();
       }
     },
-    loadScan: tiles => set(createDraftData(createDraftFromScan(tiles, getRules()))),
+    loadScan(tiles) {
+      const draft = createDraftFromScan(tiles, getRules());
+      // Undoing a scan wastes quota, so only a hand that was never scored stays restorable.
+      set(state => (state.isScored ? createDraftData(draft, []) : replaceHand(state, draft)));
+    },
     loadHand(input, source) {
       const draft = dropImpossibleAnswers(createDraftFromInput(input, source), getRules());
-      set({ ...createDraftData(draft), isScored: true });
+      set(state => ({ ...replaceHand(state, draft), isScored: true }));
     },
     enterTile(tile) {
       const nextState = enterTile(get(), tile, getRules());
@@ -131,8 +142,6 @@ export function createDraftStore(settingsStore: StoreApi<SettingsState>): StoreA
         undoStack: pushSnapshot(state),
         isScored: false,
       })),
-    clearHand: () =>
-      set(state => ({ ...createDraftData(EMPTY_DRAFT), undoStack: pushSnapshot(state) })),
     undoEdit: () => set(state => popSnapshot(state, getRules())),
     updateAnswers: changes => set(state => recordAnswers(state, changes, getRules())),
     markScored: () => set({ isScored: true, cursor: AUTOMATIC_CURSOR }),

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { getValidHand } from '../../editor/scoreInput';
 import type { ResultParams, RouteProps } from '../../navigation/routes';
+import { hasUnfinishedHand } from '../../store/draftStore';
 import { useStores } from '../../store/StoresContext';
 
 const ROUTE_STACKS = {
@@ -21,7 +22,7 @@ export interface HandActions {
 /** Returns null for an example, which must not change the hand that is being entered. */
 export function useHandActions(params: ResultParams): HandActions | null {
   const navigation = useNavigation<RouteProps<'Result'>['navigation']>();
-  const { draftStore, settingsStore } = useStores();
+  const { draftStore, settingsStore, toastStore } = useStores();
 
   return useMemo(() => {
     function resetStack(routeName: EntryRouteName): void {
@@ -29,11 +30,18 @@ export function useHandActions(params: ResultParams): HandActions | null {
       navigation.reset({ index: routes.length - 1, routes });
     }
 
+    function announceReplacedHand(): void {
+      if (hasUnfinishedHand(draftStore.getState())) {
+        toastStore.getState().showToast({ kind: 'success', messageKey: 'editor.handReplaced' });
+      }
+    }
+
     function reopenHand(routeName: EntryRouteName): void {
       if (params.origin !== 'history') {
         navigation.popTo(routeName);
         return;
       }
+      announceReplacedHand();
       draftStore.getState().loadHand(params, params.source);
       // The current rules can exclude tiles of a saved hand, which only Editor can explain.
       const validHand = getValidHand(draftStore.getState().draft, settingsStore.getState().rules);
@@ -45,11 +53,12 @@ export function useHandActions(params: ResultParams): HandActions | null {
     }
     return {
       startNewHand() {
+        announceReplacedHand();
         draftStore.getState().startNewHand();
         resetStack('Editor');
       },
       editHand: () => reopenHand('Editor'),
       changeAnswers: () => reopenHand('Questions'),
     };
-  }, [params, navigation, draftStore, settingsStore]);
+  }, [params, navigation, draftStore, settingsStore, toastStore]);
 }
