@@ -61,6 +61,7 @@ test.describe('Pick tiles', () => {
   for (const viewport of [
     { width: 390, height: 844 },
     { width: 360, height: 640 },
+    { width: 844, height: 390 },
   ]) {
     test.describe(`at ${viewport.width}x${viewport.height}`, () => {
       test.use({ viewport });
@@ -111,6 +112,16 @@ test.describe('Tile Review', () => {
     await scanHand(page);
 
     await page.getByLabel('Fix: change 2 of characters to 3 of characters').click();
+
+    await expect(getNextButton(page)).toBeEnabled();
+  });
+
+  test('replaces a misread tile that is tapped after its replacement', async ({ page }) => {
+    await chooseScenario(page, { reading: 'misread' });
+    await scanHand(page);
+
+    await pickTiles(page, '3m');
+    await getHandTile(page, '2m').last().click();
 
     await expect(getNextButton(page)).toBeEnabled();
   });

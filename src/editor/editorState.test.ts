@@ -2,7 +2,13 @@ import { formatDraft, formatTiles, parseDraft } from '../../dev/testing/drafts';
 import { createRules, DEFAULT_RULES } from '../scoring/defaults';
 import { parseTiles } from '../scoring/notation';
 import { EMPTY_DRAFT } from './draft';
-import { answerKanQuestion, AUTOMATIC_CURSOR, enterTile, getRemovableSlot } from './editorState';
+import {
+  answerKanQuestion,
+  AUTOMATIC_CURSOR,
+  enterTile,
+  getRemovableSlot,
+  pressSlot,
+} from './editorState';
 
 const THREE_PLAYER_RULES = createRules({ players: 3 });
 
@@ -32,9 +38,26 @@ describe('automatic input', () => {
 
     expect(formatTiles(draft.doraIndicators)).toBe('19p');
   });
+});
 
-  it('accepts no tile once every slot is full', () => {
-    expect(enterTiles(parseDraft('123m 567m 345p 22s 67s +8s'), '19p')).toBeNull();
+describe('a tile that is entered while no slot is active', () => {
+  const state = enterTiles(parseDraft('122m 345p 22s 67s chi:567m +8s'), '9m');
+
+  it('does not change the draft', () => {
+    expect(formatDraft(state.draft)).toBe('122m345p2267s chi:567m +8s');
+  });
+
+  it('replaces the tile that is pressed next', () => {
+    const { draft } = pressSlot(state, { area: 'concealed', index: 2 }, DEFAULT_RULES);
+
+    expect(formatDraft(draft)).toBe('129m345p2267s chi:567m +8s');
+  });
+
+  it('only selects a slot that cannot take it', () => {
+    expect(pressSlot(state, { area: 'melds', index: 0 }, DEFAULT_RULES)).toEqual({
+      draft: state.draft,
+      cursor: selectSlot('melds', 0),
+    });
   });
 });
 

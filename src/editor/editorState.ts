@@ -8,17 +8,26 @@ import {
   type CallType,
   type KanType,
 } from './meldEdits';
-import { findLastSlot, findNextSlot, isSlotFilled, type Slot } from './slots';
+import {
+  findLastSlot,
+  findNextSlot,
+  getAppendSlot,
+  isSameSlot,
+  isSlotFilled,
+  type Slot,
+} from './slots';
 import { putTile } from './tileEdits';
 
 export type EntryMode = 'tile' | CallType;
 
-/** Determines what the next palette tap does. */
+/** Determines what the next tap on the palette or on a slot does. */
 export type Cursor =
   /** The tap fills the next empty slot. `addedMeldIndex` is set if the last edit added a meld. */
   | { kind: 'automatic'; addedMeldIndex?: number }
   | { kind: 'selection'; slot: Slot }
   | { kind: 'call'; callType: CallType }
+  /** `tile` was tapped while no slot was active. It goes to the slot that is tapped next. */
+  | { kind: 'pendingTile'; tile: Tile }
   /** `tile` is a fourth copy. It goes to `slot` unless the user answers that it makes a kan. */
   | { kind: 'kanQuestion'; tile: Tile; slot: Slot };
 
@@ -27,6 +36,11 @@ export const AUTOMATIC_CURSOR: Cursor = { kind: 'automatic' };
 export interface EditorState {
   draft: Draft;
   cursor: Cursor;
+}
+
+/** Whether `cursor` holds a tapped tile that is not in the draft yet. */
+export function hasUnplacedTile(cursor: Cursor): boolean {
+  return cursor.kind === 'kanQuestion' || cursor.kind === 'pendingTile';
 }
 
 export function getActiveSlot({ draft, cursor }: EditorState, rules: RuleSettings): Slot | null {
@@ -44,7 +58,7 @@ export function getRemovableSlot({ draft, cursor }: EditorState): Slot | null {
   if (cursor.kind === 'automatic' && cursor.addedMeldIndex !== undefined) {
     return { area: 'melds', index: cursor.addedMeldIndex };
   }
-  return cursor.kind === 'kanQuestion' ? null : findLastSlot(draft);
+  return hasUnplacedTile(cursor) ? null : findLastSlot(draft);
 }
 
 function canPutTile(draft: Draft, slot: Slot, tile: Tile, rules: RuleSettings): boolean {
@@ -80,8 +94,8 @@ export function createAvailabilityCheck(
   if (cursor.kind === 'call') {
     return tile => addCall(draft, cursor.callType, tile, rules) !== null;
   }
-  const slot = getActiveSlot(state, rules);
-  return tile => slot !== null && canPutTile(draft, slot, tile, rules);
+  const slot = getActiveSlot(state, rules) ?? getAppendSlot(draft);
+  return tile => cursor.kind !== 'kanQuestion' && canPutTile(draft, slot, tile, rules);
 }
 
 /** Applies a palette tap. Returns null if `tile` is unavailable. */
@@ -90,9 +104,12 @@ export function enterTile(state: EditorState, tile: Tile, rules: RuleSettings): 
   if (cursor.kind === 'call') {
     return enterCall(draft, cursor.callType, tile, rules);
   }
-  const slot = getActiveSlot(state, rules);
-  if (!slot || !canPutTile(draft, slot, tile, rules)) {
+  if (!createAvailabilityCheck(state, rules)(tile)) {
     return null;
+  }
+  const slot = getActiveSlot(state, rules);
+  if (!slot) {
+    return { draft, cursor: { kind: 'pendingTile', tile } };
   }
   const isAppending =
     cursor.kind === 'automatic' || (slot.area === 'concealed' && !isSlotFilled(draft, slot));
@@ -100,6 +117,22 @@ export function enterTile(state: EditorState, tile: Tile, rules: RuleSettings): 
     return { draft, cursor: { kind: 'kanQuestion', tile, slot } };
   }
   return { draft: putTile(draft, slot, tile, rules), cursor: AUTOMATIC_CURSOR };
+}
+
+/** Applies a tap on `slot`: it receives the pending tile, or else its selection toggles. */
+export function pressSlot(
+  { draft, cursor }: EditorState,
+  slot: Slot,
+  rules: RuleSettings,
+): EditorState {
+  if (cursor.kind === 'selection' && isSameSlot(cursor.slot, slot)) {
+    return { draft, cursor: AUTOMATIC_CURSOR };
+  }
+  const selectedState: EditorState = { draft, cursor: { kind: 'selection', slot } };
+  if (cursor.kind === 'pendingTile') {
+    return enterTile(selectedState, cursor.tile, rules) ?? selectedState;
+  }
+  return selectedState;
 }
 
 /** A null `kanType` means that the fourth copy is not part of a kan. */

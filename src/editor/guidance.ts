@@ -27,7 +27,7 @@ export type HintId =
 /** The one message, with its actions, that the editor shows above the palette. */
 export type Guidance =
   | { kind: 'hint'; id: HintId }
-  | { kind: 'kanQuestion'; tile: Tile }
+  | { kind: 'kanQuestion' | 'pendingTile'; tile: Tile }
   | { kind: 'selectedTile' | 'selectedMeld' | 'redFiveQuestion'; index: number }
   | { kind: 'quadOffer'; copies: Tile[] }
   | { kind: 'pairOffer'; pairs: Tile[][] }
@@ -72,7 +72,8 @@ function getSelectionGuidance(draft: Draft, slot: Slot, rules: RuleSettings): Gu
 function getCursorGuidance({ draft, cursor }: EditorState, rules: RuleSettings): Guidance | null {
   switch (cursor.kind) {
     case 'kanQuestion':
-      return { kind: 'kanQuestion', tile: cursor.tile };
+    case 'pendingTile':
+      return { kind: cursor.kind, tile: cursor.tile };
     case 'call':
       return { kind: 'hint', id: cursor.callType };
     case 'selection':
@@ -127,6 +128,16 @@ function getProblemGuidance(
   const repair = problem.id === 'missingWinTile' ? null : findRepair(draft, problem, rules);
   const lacksOnlyWinTile = problem.id === 'missingTiles' && hasWaitingSize(draft);
   return repair ?? (lacksOnlyWinTile ? null : { kind: 'problem', problem });
+}
+
+/** Returns the corrections that the editor suggests while no slot is selected. */
+export function listSuggestedCorrections(
+  draft: Draft,
+  problems: readonly HandProblem[],
+  rules: RuleSettings,
+): Correction[] {
+  const guidance = problems.length > 0 ? getProblemGuidance(draft, problems[0], rules) : null;
+  return guidance?.kind === 'corrections' ? guidance.corrections : [];
 }
 
 function getProgressHint(state: EditorState, isComplete: boolean, rules: RuleSettings): HintId {

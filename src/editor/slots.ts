@@ -33,6 +33,10 @@ export function isSlotFilled(draft: Draft, { area, index }: Slot): boolean {
   return index < countItems(draft, area);
 }
 
+export function getAppendSlot({ concealed }: Draft): Slot {
+  return { area: 'concealed', index: concealed.length };
+}
+
 export function findEmptyDoraSlot(draft: Draft): Slot<IndicatorArea> | null {
   const index = draft.doraIndicators.length;
   return index < countDoraSlots(draft) ? { area: 'doraIndicators', index } : null;
@@ -51,7 +55,7 @@ export function findNextSlot(draft: Draft, rules: RuleSettings): Slot | null {
     return WIN_TILE_SLOT;
   }
   if (getHandSize(draft) < HAND_SIZE) {
-    return { area: 'concealed', index: draft.concealed.length };
+    return getAppendSlot(draft);
   }
   return findDraftProblems(draft, rules).length === 0 ? findEmptyDoraSlot(draft) : null;
 }

@@ -1,14 +1,28 @@
 import { listHandTiles } from '../scoring/tiles';
+import type { RuleSettings } from '../scoring/types';
 import type { HandProblem } from '../scoring/validation/problemTypes';
 import { isUncertainTile, type Draft } from './draft';
+import { listSuggestedCorrections } from './guidance';
 
 export type TileWarning = 'uncertain' | 'invalid' | undefined;
 
-/** Returns one entry per tile, in tile index order. An uncertain tile is the likelier cause. */
-export function listTileWarnings(draft: Draft, problems: readonly HandProblem[]): TileWarning[] {
-  const invalidIndexes = problems.flatMap(problem => problem.tileIdx);
-  return listHandTiles(draft).map((tile, tileIndex) => {
-    if (isUncertainTile(tile)) {
+/**
+ * Returns one entry per tile, in tile index order. A suggested correction resolves every problem,
+ * so while there is one, no tile is marked as invalid.
+ */
+export function listTileWarnings(
+  draft: Draft,
+  problems: readonly HandProblem[],
+  rules: RuleSettings,
+): TileWarning[] {
+  const tiles = listHandTiles(draft);
+  const suspectIndexes = listSuggestedCorrections(draft, problems, rules).map(({ slot }) =>
+    slot.area === 'winTile' ? tiles.length - 1 : slot.index,
+  );
+  const invalidIndexes =
+    suspectIndexes.length > 0 ? [] : problems.flatMap(problem => problem.tileIdx);
+  return tiles.map((tile, tileIndex) => {
+    if (isUncertainTile(tile) || suspectIndexes.includes(tileIndex)) {
       return 'uncertain';
     }
     return invalidIndexes.includes(tileIndex) ? 'invalid' : undefined;

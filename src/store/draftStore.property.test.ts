@@ -29,7 +29,7 @@ function selectAnySlot({ random, state }) {
   const slots = ['concealed', 'melds', 'doraIndicators', 'uraIndicators'].flatMap(area =>
     state.draft[area].map((_, index) => ({ area, index })),
   );
-  state.toggleSelection(
+  state.pressSlot(
     random.pickItem([
       ...slots,
       { area: 'winTile', index: 0 },
@@ -39,9 +39,7 @@ function selectAnySlot({ random, state }) {
 }
 
 function selectEmptyIndicator({ state }) {
-  state.toggleSelection(
-    findEmptyIndicatorSlot(state.draft) ?? { area: 'doraIndicators', index: 0 },
-  );
+  state.pressSlot(findEmptyIndicatorSlot(state.draft) ?? { area: 'doraIndicators', index: 0 });
 }
 
 function pressRemove({ state }) {

@@ -7,11 +7,13 @@ import { EMPTY_DRAFT, type Answers, type Draft } from '../editor/draft';
 import {
   AUTOMATIC_CURSOR,
   enterTile,
+  hasUnplacedTile,
+  pressSlot,
   type Cursor,
   type EditorState,
   type EntryMode,
 } from '../editor/editorState';
-import { isEmptyDraft, isSameSlot, type Slot } from '../editor/slots';
+import { isEmptyDraft, type Slot } from '../editor/slots';
 import { clearSlot } from '../editor/tileEdits';
 import type { HandSource } from '../navigation/routes';
 import type { RecognizedTile } from '../protocol/scan';
@@ -39,8 +41,7 @@ export interface DraftState extends DraftData {
   loadScan(tiles: readonly RecognizedTile[]): void;
   loadHand(input: ScoringInput, source: HandSource): void;
   enterTile(tile: Tile): void;
-  /** Selects `slot`, or deselects it if it is selected. */
-  toggleSelection(slot: Slot): void;
+  pressSlot(slot: Slot): void;
   setEntryMode(mode: EntryMode): void;
   clearSlot(slot: Slot): void;
   /** Replaces the draft as one undoable edit. */
@@ -68,8 +69,7 @@ function replaceHand(data: DraftData, draft: Draft): DraftData {
 }
 
 function popSnapshot({ undoStack, cursor }: DraftData, rules: RuleSettings): Partial<DraftData> {
-  // The tile of a kan question is not in the draft yet, so dropping the question undoes its tap.
-  if (cursor.kind === 'kanQuestion' || undoStack.length === 0) {
+  if (hasUnplacedTile(cursor) || undoStack.length === 0) {
     return { cursor: AUTOMATIC_CURSOR };
   }
   const { draft, draftId } = undoStack[undoStack.length - 1];
@@ -78,6 +78,23 @@ function popSnapshot({ undoStack, cursor }: DraftData, rules: RuleSettings): Par
     draftId,
     cursor: AUTOMATIC_CURSOR,
     undoStack: undoStack.slice(0, -1),
+    isScored: false,
+  };
+}
+
+/** Adds an undo step only if `draft` differs from the current one. */
+function recordEdit(
+  data: DraftData,
+  { draft, cursor }: EditorState,
+  rules: RuleSettings,
+): Partial<DraftData> {
+  if (draft === data.draft) {
+    return { cursor };
+  }
+  return {
+    draft: dropImpossibleAnswers(draft, rules),
+    cursor,
+    undoStack: pushSnapshot(data),
     isScored: false,
   };
 }
@@ -121,27 +138,19 @@ export function createDraftStore(settingsStore: StoreApi<SettingsState>): StoreA
     },
     enterTile(tile) {
       const nextState = enterTile(get(), tile, getRules());
-      if (nextState?.cursor.kind === 'kanQuestion') {
-        set({ cursor: nextState.cursor });
-      } else if (nextState) {
+      if (nextState) {
         get().applyEdit(nextState.draft, nextState.cursor);
       }
     },
-    toggleSelection(slot) {
-      const { cursor } = get();
-      const isSelected = cursor.kind === 'selection' && isSameSlot(cursor.slot, slot);
-      set({ cursor: isSelected ? AUTOMATIC_CURSOR : { kind: 'selection', slot } });
+    pressSlot(slot) {
+      const { draft, cursor } = pressSlot(get(), slot, getRules());
+      get().applyEdit(draft, cursor);
     },
     setEntryMode: mode =>
       set({ cursor: mode === 'tile' ? AUTOMATIC_CURSOR : { kind: 'call', callType: mode } }),
     clearSlot: slot => get().applyEdit(clearSlot(get().draft, slot)),
-    applyEdit: (editedDraft, cursor = AUTOMATIC_CURSOR) =>
-      set(state => ({
-        draft: dropImpossibleAnswers(editedDraft, getRules()),
-        cursor,
-        undoStack: pushSnapshot(state),
-        isScored: false,
-      })),
+    applyEdit: (draft, cursor = AUTOMATIC_CURSOR) =>
+      set(state => recordEdit(state, { draft, cursor }, getRules())),
     undoEdit: () => set(state => popSnapshot(state, getRules())),
     updateAnswers: changes => set(state => recordAnswers(state, changes, getRules())),
     markScored: () => set({ isScored: true, cursor: AUTOMATIC_CURSOR }),

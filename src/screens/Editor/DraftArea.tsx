@@ -9,13 +9,15 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useDraftStore } from '../../store/StoresContext';
 import styles from './DraftArea.style';
 import HandCard, { type HandCardProps } from './HandCard/HandCard';
+import { useEditorLayout } from './useEditorLayout';
 
 /** The hand and its indicators. Where both do not fit, it scrolls to the one being edited. */
 export default function DraftArea(props: HandCardProps): ReactElement {
   const { draft, activeSlot, problems } = props;
   const { isCompactHeight } = useScreenLayout();
+  const { cardContentWidth } = useEditorLayout();
   const isMotionReduced = useReducedMotion();
-  const toggleSelection = useDraftStore(state => state.toggleSelection);
+  const pressSlot = useDraftStore(state => state.pressSlot);
   const scrollViewRef = useRef<ScrollView>(null);
 
   const isIndicatorActive =
@@ -43,17 +45,19 @@ export default function DraftArea(props: HandCardProps): ReactElement {
         <IndicatorRow
           draft={draft}
           area="doraIndicators"
+          width={cardContentWidth}
           activeSlot={activeSlot}
           invalidIndexes={problems.flatMap(problem => problem.doraIndicatorIdx)}
-          onPressSlot={toggleSelection}
+          onPressSlot={pressSlot}
         />
         {draft.uraIndicators.length > 0 && (
           <IndicatorRow
             draft={draft}
             area="uraIndicators"
+            width={cardContentWidth}
             activeSlot={activeSlot}
             invalidIndexes={problems.flatMap(problem => problem.uraIndicatorIdx)}
-            onPressSlot={toggleSelection}
+            onPressSlot={pressSlot}
           />
         )}
       </Card>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { countDoraSlots, type Draft } from '../../../editor/draft';
 import { isSameSlot, type IndicatorArea, type Slot } from '../../../editor/slots';
-import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { MAX_INDICATOR_COUNT } from '../../../scoring/validation/handProblems';
 import { colors } from '../../../styles/theme';
 import AppPressable from '../../ui/AppPressable/AppPressable';
@@ -24,6 +23,7 @@ const SLOT_GAP_RATIO = 0.45;
 interface IndicatorRowProps {
   draft: Draft;
   area: IndicatorArea;
+  width: number;
   activeSlot: Slot | null;
   invalidIndexes?: readonly number[];
   onPressSlot(slot: Slot<IndicatorArea>): void;
@@ -40,19 +40,16 @@ function countVisibleSlots(draft: Draft, area: IndicatorArea): number {
 export default function IndicatorRow({
   draft,
   area,
+  width,
   activeSlot,
   invalidIndexes = [],
   onPressSlot,
 }: IndicatorRowProps): ReactElement {
   const { t } = useTranslation();
-  const { cardContentWidth } = useScreenLayout();
   const indicators = draft[area];
   const slotCount = countVisibleSlots(draft, area);
   const isStacked = slotCount > MAX_INLINE_SLOT_COUNT;
-  const tileWidth = Math.min(
-    TILE_WIDTH,
-    Math.floor(cardContentWidth / slotCount / SLOT_WIDTH_RATIO),
-  );
+  const tileWidth = Math.min(TILE_WIDTH, Math.floor(width / slotCount / SLOT_WIDTH_RATIO));
   const firstEmptySlot = { area, index: indicators.length };
 
   function renderSlot(index: number): ReactElement {

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { colors, shadows } from '../../../styles/theme';
 
 export const OUTLINE_WIDTH = 2;
+/** Detaches the dashes from the tile, so that the background shows between them. */
+const DASHED_OUTLINE_OFFSET = -(OUTLINE_WIDTH + 1.5);
 
 export default StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
@@ -20,5 +22,12 @@ export default StyleSheet.create({
   },
   highlighted: { borderColor: colors.accent, boxShadow: shadows.highlight },
   invalid: { borderColor: colors.invalidOutline, borderWidth: OUTLINE_WIDTH + 1 },
-  uncertain: { borderColor: colors.warning, borderStyle: 'dashed', borderWidth: OUTLINE_WIDTH + 1 },
+  uncertain: {
+    top: DASHED_OUTLINE_OFFSET,
+    right: DASHED_OUTLINE_OFFSET,
+    bottom: DASHED_OUTLINE_OFFSET,
+    left: DASHED_OUTLINE_OFFSET,
+    borderColor: colors.warning,
+    borderStyle: 'dashed',
+  },
 });

@@ -6,15 +6,16 @@ export const PANEL_PADDING = spacing.sm;
 
 export default StyleSheet.create({
   panel: {
-    gap: spacing.xs,
-    padding: PANEL_PADDING,
-    paddingTop: spacing.xs,
+    alignSelf: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: PANEL_PADDING,
+    paddingVertical: 10,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.panel,
   },
   compactPanel: { gap: 2, paddingTop: 2, paddingBottom: spacing.xs },
-  tabs: { flexDirection: 'row' },
+  tabs: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.card },
   tab: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
@@ -26,9 +27,9 @@ export default StyleSheet.create({
   tabIndicator: {
     position: 'absolute',
     top: 3,
-    right: 2,
+    right: 3,
     bottom: 3,
-    left: 2,
+    left: 3,
     borderRadius: radii.control,
     borderWidth: 1.5,
     borderColor: colors.selectedBorder,

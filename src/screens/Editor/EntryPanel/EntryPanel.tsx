@@ -13,8 +13,8 @@ import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import type { Tile } from '../../../scoring/types';
 import type { HandProblem } from '../../../scoring/validation/problemTypes';
 import { useDraftStore, useSettingsStore } from '../../../store/StoresContext';
-import { sizes } from '../../../styles/theme';
 import ClearButton from '../ClearButton';
+import { useEditorLayout } from '../useEditorLayout';
 import styles, { PANEL_PADDING } from './EntryPanel.style';
 import ModeTabs from './ModeTabs';
 import NextButton from './NextButton';
@@ -31,7 +31,8 @@ export default function EntryPanel({
   problems,
   onNext,
 }: EntryPanelProps): ReactElement {
-  const { contentWidth, isCompactHeight } = useScreenLayout();
+  const { isCompactHeight } = useScreenLayout();
+  const { paneWidth } = useEditorLayout();
   const rules = useSettingsStore(state => state.rules);
   const enterTile = useDraftStore(state => state.enterTile);
   const clearSlot = useDraftStore(state => state.clearSlot);
@@ -50,10 +51,10 @@ export default function EntryPanel({
   }
 
   return (
-    <View style={[styles.panel, isCompactHeight && styles.compactPanel]}>
+    <View style={[styles.panel, isCompactHeight && styles.compactPanel, { width: paneWidth }]}>
       <ModeTabs />
       <TilePalette
-        width={contentWidth + 2 * (sizes.screenPadding - PANEL_PADDING)}
+        width={paneWidth - 2 * PANEL_PADDING}
         getKeyState={getKeyState}
         onPressTile={enterTile}
         onRemove={removableSlot && (() => clearSlot(removableSlot))}

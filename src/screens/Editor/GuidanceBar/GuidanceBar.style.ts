@@ -6,7 +6,7 @@ export const NOTICE_TILE_WIDTH = 22;
 
 export default StyleSheet.create({
   bar: {
-    minHeight: 56,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: sizes.screenPadding,
     paddingVertical: 6,
@@ -14,7 +14,7 @@ export default StyleSheet.create({
   compactBar: { minHeight: 42, paddingVertical: 3 },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hintText: { flexShrink: 1 },
-  notice: { gap: 6, paddingVertical: spacing.sm },
+  notice: { gap: spacing.xs, paddingVertical: spacing.sm },
   compactNotice: { gap: 2, paddingVertical: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noticeText: { flex: 1 },

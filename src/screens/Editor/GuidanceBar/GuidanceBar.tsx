@@ -8,6 +8,7 @@ import styles from './GuidanceBar.style';
 import Hint from './Hint';
 import { KanQuestion, PairOffer, QuadOffer } from './KanNotices';
 import { RedFiveQuestion, SelectedMeldActions } from './MeldActions';
+import PendingTileNotice from './PendingTileNotice';
 import ProblemNotice from './ProblemNotice';
 import SelectedTileActions from './SelectedTileActions';
 
@@ -22,6 +23,8 @@ function GuidanceContent({ guidance, onChooseWinTile }: GuidanceBarProps): React
       return <Hint id={guidance.id} />;
     case 'kanQuestion':
       return <KanQuestion tile={guidance.tile} />;
+    case 'pendingTile':
+      return <PendingTileNotice tile={guidance.tile} />;
     case 'quadOffer':
       return <QuadOffer copies={guidance.copies} />;
     case 'pairOffer':

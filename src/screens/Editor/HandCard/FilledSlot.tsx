@@ -27,7 +27,7 @@ export default function FilledSlot({
 }: FilledSlotProps): ReactElement {
   const { t } = useTranslation();
   const playHaptic = useHaptics();
-  const toggleSelection = useDraftStore(state => state.toggleSelection);
+  const pressSlot = useDraftStore(state => state.pressSlot);
   const clearSlot = useDraftStore(state => state.clearSlot);
 
   return (
@@ -35,7 +35,7 @@ export default function FilledSlot({
       aria-label={warning ? t(`editor.hand.${warning}`, { name }) : name}
       aria-selected={isSelected}
       style={styles.slot}
-      onPress={() => toggleSelection(slot)}
+      onPress={() => pressSlot(slot)}
       onLongPress={() => {
         playHaptic('confirmation');
         clearSlot(slot);
@@ -44,6 +44,7 @@ export default function FilledSlot({
       <View aria-hidden style={isSelected && styles.raised}>
         {children}
       </View>
+      {isSelected && <View style={styles.selectionBar} />}
     </AppPressable>
   );
 }

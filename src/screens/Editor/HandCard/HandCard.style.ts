@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SET_GAP } from '../../../components/mahjong/HandView/handLayout';
-import { colors, sizes, spacing } from '../../../styles/theme';
-
-export const WIN_COLUMN_WIDTH = 58;
+import { colors, radii, sizes, spacing } from '../../../styles/theme';
 
 export default StyleSheet.create({
   card: { gap: 6, paddingVertical: 10 },
@@ -12,7 +10,6 @@ export default StyleSheet.create({
   // The winning tile's column extends over the card's padding, which its label needs in large text.
   body: { flexDirection: 'row', marginRight: -sizes.cardPadding },
   tiles: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
@@ -20,15 +17,21 @@ export default StyleSheet.create({
     rowGap: spacing.xs,
   },
   slot: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
-  raised: { transform: [{ translateY: -3 }] },
+  raised: { transform: [{ translateY: -4 }] },
+  selectionBar: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: -3,
+    left: spacing.xs,
+    height: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
   winColumn: {
-    width: WIN_COLUMN_WIDTH + sizes.cardPadding - SET_GAP,
-    marginLeft: SET_GAP,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.divider,
+    gap: 6,
   },
   emptyWinSlot: { minWidth: sizes.touchTarget, alignItems: 'center' },
   winLabel: { paddingHorizontal: 2, fontSize: 12, lineHeight: 15 },

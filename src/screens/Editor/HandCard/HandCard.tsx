@@ -7,21 +7,24 @@ import AppPressable from '../../../components/ui/AppPressable/AppPressable';
 import AppText from '../../../components/ui/AppText/AppText';
 import Card from '../../../components/ui/Card/Card';
 import { countKans, type Draft } from '../../../editor/draft';
-import { isSameSlot, type Slot } from '../../../editor/slots';
+import { getAppendSlot, isSameSlot, type Slot } from '../../../editor/slots';
 import { listTileWarnings } from '../../../editor/tileWarnings';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { listMeldTileIndexes } from '../../../scoring/melds';
 import type { HandProblem } from '../../../scoring/validation/problemTypes';
 import { HAND_SIZE } from '../../../scoring/winShapes';
-import { useDraftStore } from '../../../store/StoresContext';
+import { useDraftStore, useSettingsStore } from '../../../store/StoresContext';
 import { colors } from '../../../styles/theme';
-import styles, { WIN_COLUMN_WIDTH } from './HandCard.style';
+import { useEditorLayout } from '../useEditorLayout';
+import styles from './HandCard.style';
 import { calculateTileWidth, COMPACT_TILE_WIDTH, countEmptySlots } from './handCardLayout';
 import HandMeld from './HandMeld';
 import HandTile from './HandTile';
 import WinTileColumn from './WinTileColumn';
 
 const MAX_TILE_WIDTH = 60;
+const MIN_WIN_COLUMN_WIDTH = 58;
+const WIN_COLUMN_RATIO = 0.17;
 /** Keeps pixel rounding from wrapping a row that fits exactly. */
 const ROUNDING_MARGIN = 2;
 
@@ -39,15 +42,19 @@ export default function HandCard({
   onChooseWinTile,
 }: HandCardProps): ReactElement {
   const { t } = useTranslation();
-  const { cardContentWidth, isCompactHeight } = useScreenLayout();
-  const toggleSelection = useDraftStore(state => state.toggleSelection);
+  const { isCompactHeight } = useScreenLayout();
+  const { cardContentWidth } = useEditorLayout();
+  const rules = useSettingsStore(state => state.rules);
+  const pressSlot = useDraftStore(state => state.pressSlot);
+  const rowWidth =
+    cardContentWidth - Math.max(MIN_WIN_COLUMN_WIDTH, cardContentWidth * WIN_COLUMN_RATIO);
   const tileWidth = calculateTileWidth(
     draft,
-    cardContentWidth - WIN_COLUMN_WIDTH - ROUNDING_MARGIN,
+    rowWidth - ROUNDING_MARGIN,
     isCompactHeight ? COMPACT_TILE_WIDTH : MAX_TILE_WIDTH,
   );
-  const warnings = listTileWarnings(draft, problems);
-  const appendSlot: Slot = { area: 'concealed', index: draft.concealed.length };
+  const warnings = listTileWarnings(draft, problems, rules);
+  const appendSlot = getAppendSlot(draft);
   const isAppending = isSameSlot(activeSlot, appendSlot);
 
   return (
@@ -68,7 +75,7 @@ export default function HandCard({
         </AppText>
       </View>
       <View style={styles.body}>
-        <View style={styles.tiles}>
+        <View style={[styles.tiles, { width: rowWidth }]}>
           {draft.concealed.map((tile, index) => (
             <HandTile
               key={index}
@@ -84,7 +91,7 @@ export default function HandCard({
             aria-label={t('editor.hand.add')}
             aria-selected={isAppending}
             style={styles.slot}
-            onPress={() => toggleSelection(appendSlot)}
+            onPress={() => pressSlot(appendSlot)}
           >
             <EmptySlot width={tileWidth} variant={isAppending ? 'active' : 'inactive'} />
           </AppPressable>
@@ -108,7 +115,7 @@ export default function HandCard({
           draft={draft}
           tileWidth={tileWidth}
           warning={warnings[warnings.length - 1]}
-          isActive={activeSlot?.area === 'winTile'}
+          activeSlot={activeSlot}
           onChooseWinTile={onChooseWinTile}
         />
       </View>

@@ -15,15 +15,26 @@ interface HandTileProps {
   width: number;
   warning: TileWarning;
   isSelected: boolean;
+  /** Outlines the tile in gold unless it has a `warning`. */
+  isOutlined?: boolean;
 }
 
-function HandTile({ area, index, tile, width, warning, isSelected }: HandTileProps): ReactElement {
+function HandTile({
+  area,
+  index,
+  tile,
+  width,
+  warning,
+  isSelected,
+  isOutlined = false,
+}: HandTileProps): ReactElement {
   const { t } = useTranslation();
   const name = t(`editor.hand.tiles.${area}`, { name: getTileName(tile, useLanguage()) });
+  const isHighlighted = isSelected || (isOutlined && !warning);
 
   return (
     <FilledSlot slot={{ area, index }} name={name} warning={warning} isSelected={isSelected}>
-      <TileView tile={tile} width={width} emphasis={isSelected ? 'highlighted' : warning} />
+      <TileView tile={tile} width={width} emphasis={isHighlighted ? 'highlighted' : warning} />
     </FilledSlot>
   );
 }

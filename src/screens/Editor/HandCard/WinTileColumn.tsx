@@ -6,7 +6,7 @@ import EmptySlot from '../../../components/mahjong/EmptySlot/EmptySlot';
 import AppPressable from '../../../components/ui/AppPressable/AppPressable';
 import AppText from '../../../components/ui/AppText/AppText';
 import { getHandSize, type Draft } from '../../../editor/draft';
-import { WIN_TILE_SLOT } from '../../../editor/slots';
+import { isSlotFilled, WIN_TILE_SLOT, type Slot } from '../../../editor/slots';
 import type { TileWarning } from '../../../editor/tileWarnings';
 import { HAND_SIZE } from '../../../scoring/winShapes';
 import { useDraftStore } from '../../../store/StoresContext';
@@ -21,7 +21,7 @@ interface WinTileColumnProps {
   /** The width of the other tiles of the hand. */
   tileWidth: number;
   warning: TileWarning;
-  isActive: boolean;
+  activeSlot: Slot | null;
   onChooseWinTile(): void;
 }
 
@@ -29,12 +29,15 @@ export default function WinTileColumn({
   draft,
   tileWidth,
   warning,
-  isActive,
+  activeSlot,
   onChooseWinTile,
 }: WinTileColumnProps): ReactElement {
   const { t } = useTranslation();
-  const toggleSelection = useDraftStore(state => state.toggleSelection);
+  const pressSlot = useDraftStore(state => state.pressSlot);
   const { winTile, answers, source } = draft;
+  const isActive = activeSlot?.area === 'winTile';
+  // A selected tile has the same outline, and two outlines would make the selection ambiguous.
+  const isAnyTileSelected = activeSlot !== null && isSlotFilled(draft, activeSlot);
   const width = tileWidth + WIN_TILE_EXTRA_WIDTH;
   // A full hand already contains its winning tile, so the palette cannot supply it.
   const isHandFull = getHandSize(draft) >= HAND_SIZE;
@@ -50,13 +53,14 @@ export default function WinTileColumn({
           width={width}
           warning={warning}
           isSelected={isActive}
+          isOutlined={!isAnyTileSelected}
         />
       ) : (
         <AppPressable
           aria-label={t('editor.hand.addWinTile')}
           aria-selected={isActive}
           style={styles.emptyWinSlot}
-          onPress={isHandFull ? onChooseWinTile : () => toggleSelection(WIN_TILE_SLOT)}
+          onPress={isHandFull ? onChooseWinTile : () => pressSlot(WIN_TILE_SLOT)}
         >
           <EmptySlot width={width} variant={isActive || isHandFull ? 'active' : 'inactive'} />
         </AppPressable>

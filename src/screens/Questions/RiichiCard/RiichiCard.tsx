@@ -9,6 +9,7 @@ import {
   type Slot,
 } from '../../../editor/slots';
 import { useDraftEditing } from '../../../hooks/useDraftEditing';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import QuestionCard from '../QuestionCard/QuestionCard';
 import YesNoControl from '../YesNoControl';
 import IndicatorSheet from './IndicatorSheet';
@@ -19,6 +20,7 @@ interface RiichiCardProps {
 
 export default function RiichiCard({ onFirstAnswer }: RiichiCardProps): ReactElement {
   const { t } = useTranslation();
+  const { cardContentWidth } = useScreenLayout();
   const { draft, updateAnswers } = useDraftEditing();
   // The dora row stays after it is filled here, so that a wrong tap can be corrected.
   const [wasDoraSkipped] = useState(findEmptyDoraSlot(draft) !== null);
@@ -42,6 +44,7 @@ export default function RiichiCard({ onFirstAnswer }: RiichiCardProps): ReactEle
       <IndicatorRow
         draft={draft}
         area={area}
+        width={cardContentWidth}
         activeSlot={findEmptyIndicatorSlot(draft)}
         onPressSlot={openSheet}
       />

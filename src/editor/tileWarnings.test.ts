@@ -1,0 +1,27 @@
+import { parseScan } from '../../dev/testing/drafts';
+import { DEFAULT_RULES } from '../scoring/defaults';
+import { createDraftFromScan } from './createDraft';
+import { findDraftProblems } from './draft';
+import { listTileWarnings } from './tileWarnings';
+
+function getWarningsByIndex(notation) {
+  const draft = createDraftFromScan(parseScan(notation), DEFAULT_RULES);
+  const warnings = listTileWarnings(draft, findDraftProblems(draft, DEFAULT_RULES), DEFAULT_RULES);
+  return Object.fromEntries([...warnings.entries()].filter(([, warning]) => warning));
+}
+
+it('marks only the tile of a suggested correction', () => {
+  expect(getWarningsByIndex('12m ?2m 567m 345p 22s 67s +8s')).toEqual({ 2: 'uncertain' });
+});
+
+it('marks the tile of a correction even if it was read with high confidence', () => {
+  expect(getWarningsByIndex('123m 567m 345p 22s 67s +E')).toEqual({ 13: 'uncertain' });
+});
+
+it('marks the leftover tiles when no correction exists', () => {
+  expect(getWarningsByIndex('123m 567m 345p 22s ES +W')).toEqual({
+    11: 'invalid',
+    12: 'invalid',
+    13: 'invalid',
+  });
+});
