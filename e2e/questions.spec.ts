@@ -46,8 +46,20 @@ test('scores the answered round and seat', async ({ page }) => {
 test('scrolls the ura slot into view on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await pickHand(page, RIICHI_HAND, '3p');
+  await chooseAnswer(page, 'How the hand was won', 'Drew the tile');
+  await chooseAnswer(page, 'Dealer', 'No');
 
   await chooseAnswer(page, 'Riichi', 'Yes');
 
   await expect(page.getByLabel('Add an ura dora indicator')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('scrolls the next unanswered question into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await pickHand(page, RIICHI_HAND, '3p');
+  await chooseAnswer(page, 'How the hand was won', 'Drew the tile');
+
+  await chooseAnswer(page, 'Dealer', 'No');
+
+  await expect(page.getByRole('radiogroup', { name: 'Riichi' })).toBeInViewport({ ratio: 0.99 });
 });

@@ -36,6 +36,12 @@ test.describe('a win', () => {
     await expect(getScoreHeading(page, '5,200').first()).toBeInViewport();
   });
 
+  test('keeps the score visible when an explanation scrolls it partly away', async ({ page }) => {
+    await page.getByRole('button', { name: /^Dora/ }).dispatchEvent('click');
+
+    await expect(page.getByRole('heading').first()).toHaveText('5,200');
+  });
+
   test('scrolls an explanation that opens below the fold into view', async ({ page }) => {
     await page.getByRole('button', { name: 'Winner gets' }).dispatchEvent('click');
 

@@ -1,11 +1,10 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
 import type { Question } from '../../editor/scoreInput';
 import { useDraftEditing } from '../../hooks/useDraftEditing';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { isOpenHand } from '../../scoring/melds';
 import type { Tile } from '../../scoring/types';
 import CallsCard from './CallsCard/CallsCard';
@@ -14,44 +13,42 @@ import QuestionCard from './QuestionCard/QuestionCard';
 import styles from './QuestionList.style';
 import RiichiCard from './RiichiCard/RiichiCard';
 import SituationsCard from './SituationsCard/SituationsCard';
+import { useQuestionScrolling } from './useQuestionScrolling';
 import WindsCard from './WindsCard/WindsCard';
 import WinTypeCard from './WinTypeCard/WinTypeCard';
 import YesNoControl from './YesNoControl';
 
+const CARD_IDS = {
+  winType: 'winType',
+  isDealer: 'dealer',
+  roundWind: 'winds',
+  seatWind: 'winds',
+  hasRiichi: 'riichi',
+  areCallsConfirmed: 'calls',
+  northCount: 'north',
+} as const satisfies Record<Question, string>;
+
 interface QuestionListProps {
   winTile: Tile;
   requiredQuestions: readonly Question[];
+  /** The first of `requiredQuestions` that has no answer. */
+  unansweredQuestion: Question | undefined;
 }
 
 export default function QuestionList({
   winTile,
   requiredQuestions,
+  unansweredQuestion,
 }: QuestionListProps): ReactElement {
   const { t } = useTranslation();
   const { draft, updateAnswers } = useDraftEditing();
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const isScrollPendingRef = useRef(false);
+  const { scrollViewProps, currentCardRef, requestScrollToEnd } =
+    useQuestionScrolling(unansweredQuestion);
+  const isRequired = (question: Question): boolean => requiredQuestions.includes(question);
 
-  /** The last cards reveal content below the fold, whose size is known only after the next layout. */
-  function requestScrollToEnd(): void {
-    isScrollPendingRef.current = true;
-  }
-
-  function performPendingScroll(): void {
-    if (isScrollPendingRef.current) {
-      isScrollPendingRef.current = false;
-      scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
-    }
-  }
-
-  return (
-    <ScreenScrollView
-      ref={scrollViewRef}
-      contentContainerStyle={styles.content}
-      onContentSizeChange={performPendingScroll}
-    >
-      <WinTypeCard winTile={winTile} />
+  const cards = {
+    winType: <WinTypeCard winTile={winTile} />,
+    dealer: (
       <QuestionCard question={t('questions.dealer.question')} staggerIndex={1}>
         <YesNoControl
           label={t('questions.dealer.label')}
@@ -59,16 +56,32 @@ export default function QuestionList({
           onChange={isDealer => updateAnswers({ isDealer })}
         />
       </QuestionCard>
-      <WindsCard
-        needsRound={requiredQuestions.includes('roundWind')}
-        needsSeat={requiredQuestions.includes('seatWind')}
-      />
-      {requiredQuestions.includes('hasRiichi') && <RiichiCard onFirstAnswer={requestScrollToEnd} />}
-      {(requiredQuestions.includes('areCallsConfirmed') || isOpenHand(draft)) && (
-        <CallsCard needsAnswer={requiredQuestions.includes('areCallsConfirmed')} />
-      )}
-      {requiredQuestions.includes('northCount') && <NorthCard />}
-      <SituationsCard onExpand={requestScrollToEnd} />
+    ),
+    winds: <WindsCard needsRound={isRequired('roundWind')} needsSeat={isRequired('seatWind')} />,
+    riichi: isRequired('hasRiichi') && <RiichiCard />,
+    calls: (isRequired('areCallsConfirmed') || isOpenHand(draft)) && (
+      <CallsCard needsAnswer={isRequired('areCallsConfirmed')} />
+    ),
+    north: isRequired('northCount') && <NorthCard />,
+    situations: <SituationsCard onExpand={requestScrollToEnd} />,
+  };
+  const currentCardId: keyof typeof cards = unansweredQuestion
+    ? CARD_IDS[unansweredQuestion]
+    : 'situations';
+
+  return (
+    <ScreenScrollView contentContainerStyle={styles.content} {...scrollViewProps}>
+      {Object.entries(cards)
+        .filter(([, card]) => card !== false)
+        .map(([cardId, card]) => (
+          <View
+            key={cardId}
+            ref={cardId === currentCardId ? currentCardRef : null}
+            collapsable={false}
+          >
+            {card}
+          </View>
+        ))}
     </ScreenScrollView>
   );
 }

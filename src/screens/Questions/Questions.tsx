@@ -75,7 +75,11 @@ export default function Questions({ navigation }: RouteProps<'Questions'>): Reac
       }
     >
       <ScreenHeader title={t('questions.title')} />
-      <QuestionList winTile={hand.winTile} requiredQuestions={requiredQuestions} />
+      <QuestionList
+        winTile={hand.winTile}
+        requiredQuestions={requiredQuestions}
+        unansweredQuestion={unansweredQuestion}
+      />
     </Screen>
   );
 }

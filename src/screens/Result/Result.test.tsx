@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../dev/testing/editorSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
   createResultLaunch,
@@ -9,10 +10,6 @@ import {
 } from '../../../dev/testing/resultFixtures';
 import { createRules } from '../../scoring/defaults';
 import { parseTiles } from '../../scoring/notation';
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('a win by tsumo', () => {
   beforeEach(() => renderApp(createResultLaunch(PINFU_TSUMO_INPUT)));
@@ -83,6 +80,10 @@ describe('a win by ron with the seat wind and honba', () => {
 
   it('says that the payment includes honba', () => {
     expect(screen.getByText('Includes 600 for 2 honba.')).toBeOnTheScreen();
+  });
+
+  it('says that no dora indicator was entered', () => {
+    expect(screen.getByText('Scored without a dora indicator.')).toBeOnTheScreen();
   });
 
   it('states the winds', () => {

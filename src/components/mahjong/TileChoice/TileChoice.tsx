@@ -9,7 +9,7 @@ interface TileChoiceProps extends AppPressableProps {
   label: string;
 }
 
-/** A button whose content is a picture made of tiles. `aria-checked` gives it the selected look. */
+/** One option of a choice between tiles or sets. `aria-checked` gives it the selected look. */
 export default function TileChoice({
   label,
   children,

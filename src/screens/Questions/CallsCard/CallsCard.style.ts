@@ -11,4 +11,6 @@ export default StyleSheet.create({
     paddingVertical: 2,
   },
   set: { width: '48.8%', minHeight: sizes.button, paddingHorizontal: spacing.xs },
+  confirmation: { minHeight: sizes.button },
+  confirmationLabel: { flexShrink: 1 },
 });

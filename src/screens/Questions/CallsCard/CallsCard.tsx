@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import TermText from '../../../components/mahjong/TermText/TermText';
 import TileChoice from '../../../components/mahjong/TileChoice/TileChoice';
 import TileGroup from '../../../components/mahjong/TileGroup/TileGroup';
+import AppText from '../../../components/ui/AppText/AppText';
 import Icon from '../../../components/ui/Icon/Icon';
-import SegmentedControl from '../../../components/ui/SegmentedControl/SegmentedControl';
 import { listCallToggles } from '../../../editor/calledSets';
 import { useDraftEditing } from '../../../hooks/useDraftEditing';
 import { useLanguage } from '../../../localization/LanguageContext';
@@ -21,6 +21,16 @@ import styles from './CallsCard.style';
 const TILE_WIDTH = 27;
 const KAN_TILE_WIDTH = 22;
 
+function CheckIcon({ isChecked }: { isChecked: boolean }): ReactElement {
+  return (
+    <Icon
+      icon={isChecked ? CircleCheck : Circle}
+      size={20}
+      color={isChecked ? colors.accent : colors.slotBorder}
+    />
+  );
+}
+
 interface CallsCardProps {
   /** False when the hand has no other set that could have been called. */
   needsAnswer: boolean;
@@ -32,6 +42,8 @@ export default function CallsCard({ needsAnswer }: CallsCardProps): ReactElement
   const { draft, rules, applyEdit, updateAnswers } = useDraftEditing();
   const handState = isOpenHand(draft) ? 'open' : 'closed';
   const textKey = needsAnswer ? handState : 'complete';
+  const confirmationLabel = t(`questions.calls.${handState}.none`);
+  const { areCallsConfirmed } = draft.answers;
 
   return (
     <QuestionCard question={t(`questions.calls.${textKey}.question`)}>
@@ -48,11 +60,7 @@ export default function CallsCard({ needsAnswer }: CallsCardProps): ReactElement
             style={styles.set}
             onPress={() => applyEdit(editedDraft)}
           >
-            <Icon
-              icon={isCalled ? CircleCheck : Circle}
-              size={20}
-              color={isCalled ? colors.accent : colors.slotBorder}
-            />
+            <CheckIcon isChecked={isCalled} />
             <TileGroup
               tiles={meld.tiles}
               tileWidth={isKan(meld) ? KAN_TILE_WIDTH : TILE_WIDTH}
@@ -62,12 +70,20 @@ export default function CallsCard({ needsAnswer }: CallsCardProps): ReactElement
         ))}
       </View>
       {needsAnswer && (
-        <SegmentedControl
-          label={t('questions.calls.label')}
-          options={[{ value: true, label: t(`questions.calls.${handState}.none`) }]}
-          value={draft.answers.areCallsConfirmed}
-          onChange={areCallsConfirmed => updateAnswers({ areCallsConfirmed })}
-        />
+        <View role="radiogroup" aria-label={t('questions.calls.label')}>
+          <TileChoice
+            role="radio"
+            aria-checked={areCallsConfirmed}
+            label={confirmationLabel}
+            style={styles.confirmation}
+            onPress={() => updateAnswers({ areCallsConfirmed: true })}
+          >
+            <CheckIcon isChecked={areCallsConfirmed} />
+            <AppText variant="bodyStrong" style={styles.confirmationLabel}>
+              {confirmationLabel}
+            </AppText>
+          </TileChoice>
+        </View>
       )}
     </QuestionCard>
   );

@@ -14,11 +14,7 @@ import QuestionCard from '../QuestionCard/QuestionCard';
 import YesNoControl from '../YesNoControl';
 import IndicatorSheet from './IndicatorSheet';
 
-interface RiichiCardProps {
-  onFirstAnswer(): void;
-}
-
-export default function RiichiCard({ onFirstAnswer }: RiichiCardProps): ReactElement {
+export default function RiichiCard(): ReactElement {
   const { t } = useTranslation();
   const { cardContentWidth } = useScreenLayout();
   const { draft, updateAnswers } = useDraftEditing();
@@ -26,13 +22,6 @@ export default function RiichiCard({ onFirstAnswer }: RiichiCardProps): ReactEle
   const [wasDoraSkipped] = useState(findEmptyDoraSlot(draft) !== null);
   const [sheetSlot, setSheetSlot] = useState<Slot<IndicatorArea> | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function answerRiichi(hasRiichi: boolean): void {
-    if (draft.answers.hasRiichi === null) {
-      onFirstAnswer();
-    }
-    updateAnswers({ hasRiichi });
-  }
 
   function openSheet(slot: Slot<IndicatorArea>): void {
     setSheetSlot(slot);
@@ -56,7 +45,7 @@ export default function RiichiCard({ onFirstAnswer }: RiichiCardProps): ReactEle
       <YesNoControl
         label={t('questions.riichi.label')}
         value={draft.answers.hasRiichi}
-        onChange={answerRiichi}
+        onChange={hasRiichi => updateAnswers({ hasRiichi })}
       />
       {draft.answers.hasRiichi && (
         <>

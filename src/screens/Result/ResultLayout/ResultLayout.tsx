@@ -7,16 +7,19 @@ import IconButton from '../../../components/ui/IconButton/IconButton';
 import Screen from '../../../components/ui/Screen/Screen';
 import ScreenHeader from '../../../components/ui/ScreenHeader/ScreenHeader';
 import ScreenScrollView from '../../../components/ui/ScreenScrollView/ScreenScrollView';
+import { useScrollIntoView } from '../../../hooks/useScrollIntoView';
 import type { HandActions } from '../useHandActions';
 import styles from './ResultLayout.style';
-import { ScrollIntoViewContext, useScrollIntoView } from './scrollIntoView';
+import { ScrollIntoViewContext } from './ScrollIntoViewContext';
 
 const STICKY_CHILD_INDEXES = [1];
+/** The fraction of the summary's height that lies above its score or heading. */
+const TITLE_COLLAPSE_RATIO = 0.3;
 
 interface ResultLayoutProps {
   /** Null for an example. */
   actions: HandActions | null;
-  /** Replaces the header's title after `summary` has scrolled out of view. */
+  /** Replaces the header's title once `summary` starts to scroll out of view. */
   collapsedTitle: string;
   summary: ReactNode;
   /** Stays visible while `children` scroll. */
@@ -39,6 +42,7 @@ export default function ResultLayout({
   const scrollOffsetRef = useRef(0);
   const scrollIntoView = useScrollIntoView(scrollViewRef, scrollOffsetRef);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isHandPinned, setIsHandPinned] = useState(false);
   const title = t(actions ? 'result.title' : 'result.exampleTitle');
 
   return (
@@ -62,7 +66,10 @@ export default function ResultLayout({
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
           scrollOffsetRef.current = nativeEvent.contentOffset.y;
-          setIsCollapsed(scrollOffsetRef.current >= summaryHeightRef.current);
+          setIsCollapsed(
+            scrollOffsetRef.current >= TITLE_COLLAPSE_RATIO * summaryHeightRef.current,
+          );
+          setIsHandPinned(scrollOffsetRef.current >= summaryHeightRef.current);
         }}
       >
         <View
@@ -72,7 +79,7 @@ export default function ResultLayout({
         >
           {summary}
         </View>
-        <View style={[styles.hand, isCollapsed && styles.pinnedHand]}>{hand}</View>
+        <View style={[styles.hand, isHandPinned && styles.pinnedHand]}>{hand}</View>
         <View style={styles.body}>
           <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </View>

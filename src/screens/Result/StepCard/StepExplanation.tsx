@@ -8,7 +8,7 @@ import TermText from '../../../components/mahjong/TermText/TermText';
 import TileArrow from '../../../components/mahjong/TileArrow/TileArrow';
 import Button from '../../../components/ui/Button/Button';
 import { useRequiredContext } from '../../../services/useRequiredContext';
-import { ScrollIntoViewContext } from '../ResultLayout/scrollIntoView';
+import { ScrollIntoViewContext } from '../ResultLayout/ScrollIntoViewContext';
 import type { StepItem } from '../steps/stepTypes';
 import styles from './StepExplanation.style';
 

@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import TermText from '../../../components/mahjong/TermText/TermText';
 import FadeIn from '../../../components/ui/FadeIn/FadeIn';
 import { formatPoints } from '../../../localization/formatPoints';
 import { useLanguage } from '../../../localization/LanguageContext';
 import type { ResultParams } from '../../../navigation/routes';
 import type { WinResult } from '../../../scoring/resultTypes';
+import { colors } from '../../../styles/theme';
 import FuritenNote from '../FuritenNote/FuritenNote';
 import Headline from '../Headline/Headline';
 import PaymentCard from '../PaymentCard/PaymentCard';
@@ -33,6 +35,10 @@ export default function WinView({ params, result }: WinViewProps): ReactElement 
     return [createHanStep(input), createFuStep(input), createPointsStep(input)];
   }, [params, result, t, language]);
   const selectedItem = steps.flatMap(step => step.items).find(({ id }) => id === selectedItemId);
+  const isDoraMissing =
+    params.origin !== 'example' &&
+    params.context.doraIndicators.length === 0 &&
+    result.limit !== 'yakuman';
 
   return (
     <ResultLayout
@@ -43,6 +49,11 @@ export default function WinView({ params, result }: WinViewProps): ReactElement 
       footer={<WinFooter params={params} result={result} actions={actions} />}
     >
       <PaymentCard result={result} context={params.context} />
+      {isDoraMissing && (
+        <TermText variant="caption" color={colors.textSecondary} isCentered>
+          {t('result.missingDora')}
+        </TermText>
+      )}
       {steps.map((step, index) => (
         <FadeIn key={index} staggerIndex={index + 1}>
           <StepCard

@@ -1,16 +1,12 @@
-import { createContext, useCallback, type RefObject } from 'react';
+import { useCallback, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 
-import { useReducedMotion } from '../../../hooks/useReducedMotion';
-import { spacing } from '../../../styles/theme';
+import { spacing } from '../styles/theme';
+import { useReducedMotion } from './useReducedMotion';
 
-type ScrollIntoView = (view: View | null) => void;
+export type ScrollIntoView = (view: View | null) => void;
 
-/** ResultLayout provides it to its children. */
-export const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
-ScrollIntoViewContext.displayName = 'ScrollIntoViewContext';
-
-/** Returns a function that scrolls down until the bottom edge of `view` is visible. */
+/** Returns a function that scrolls until `view` is visible, or its top edge if it does not fit. */
 export function useScrollIntoView(
   scrollViewRef: RefObject<ScrollView | null>,
   scrollOffsetRef: RefObject<number>,
@@ -22,10 +18,12 @@ export function useScrollIntoView(
       const scrollView = scrollViewRef.current;
       scrollView?.getNativeScrollRef()?.measureInWindow((_x, viewportY, _width, viewportHeight) => {
         view?.measureInWindow((_viewX, viewY, _viewWidth, viewHeight) => {
-          const overflow = viewY + viewHeight + spacing.md - (viewportY + viewportHeight);
-          if (overflow > 0) {
+          const topDistance = viewY - viewportY;
+          const bottomOverflow = topDistance + viewHeight + spacing.md - viewportHeight;
+          const scrollDistance = Math.min(topDistance, Math.max(bottomOverflow, 0));
+          if (scrollDistance !== 0) {
             scrollView.scrollTo({
-              y: scrollOffsetRef.current + overflow,
+              y: scrollOffsetRef.current + scrollDistance,
               animated: !isMotionReduced,
             });
           }
