@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { createScoringInput } from '../dev/hands/scoreNotation';
 import {
   createResultLaunch,
-  createScoringInput,
   createTableDisplayLaunch,
   PINFU_TSUMO_INPUT,
 } from '../dev/testing/resultFixtures';

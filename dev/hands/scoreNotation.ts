@@ -2,7 +2,7 @@ import { createContext, createRules } from '../../src/scoring/defaults';
 import { parseHand, parseTiles } from '../../src/scoring/notation';
 import type { NoYakuResult, ScoreResult, WinResult } from '../../src/scoring/resultTypes';
 import { scoreHand } from '../../src/scoring/scoreHand';
-import type { RuleSettings, WinContext } from '../../src/scoring/types';
+import type { RuleSettings, ScoringInput, WinContext } from '../../src/scoring/types';
 import type { YakuId } from '../../src/scoring/yaku/yakuIds';
 
 /** Overrides of the default context and rules. `dora` and `ura` are indicators in tile notation. */
@@ -13,15 +13,24 @@ interface Situation extends Partial<WinContext> {
   rules?: Partial<RuleSettings>;
 }
 
-export function scoreNotation(
+export function createScoringInput(
   notation: string,
   { dora = '', ura = '', northCount, rules, ...context }: Situation = {},
-): ScoreResult {
-  return scoreHand(
-    parseHand(notation, northCount),
-    createContext({ doraIndicators: parseTiles(dora), uraIndicators: parseTiles(ura), ...context }),
-    createRules(rules),
-  );
+): ScoringInput {
+  return {
+    hand: parseHand(notation, northCount),
+    context: createContext({
+      doraIndicators: parseTiles(dora),
+      uraIndicators: parseTiles(ura),
+      ...context,
+    }),
+    rules: createRules(rules),
+  };
+}
+
+export function scoreNotation(notation: string, situation?: Situation): ScoreResult {
+  const { hand, context, rules } = createScoringInput(notation, situation);
+  return scoreHand(hand, context, rules);
 }
 
 export function scoreWin(notation: string, situation?: Situation): WinResult {

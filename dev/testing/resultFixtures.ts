@@ -1,28 +1,14 @@
-import { createContext, createRules } from '../../src/scoring/defaults';
-import { parseHand, parseTiles } from '../../src/scoring/notation';
 import type { WinResult } from '../../src/scoring/resultTypes';
 import { scoreHand } from '../../src/scoring/scoreHand';
-import type { RuleSettings, ScoringInput, WinContext } from '../../src/scoring/types';
+import type { ScoringInput } from '../../src/scoring/types';
+import { createScoringInput } from '../hands/scoreNotation';
 import type { LaunchOptions } from './launchOptions';
-
-export function createScoringInput(
-  notation: string,
-  context: Partial<WinContext> = {},
-  rules: Partial<RuleSettings> = {},
-  northCount: number = 0,
-): ScoringInput {
-  return {
-    hand: parseHand(notation, northCount),
-    context: createContext(context),
-    rules: createRules(rules),
-  };
-}
 
 /** Riichi, menzen tsumo, pinfu and one dora: 2,600 / 1,300, plus one riichi stick. */
 export const PINFU_TSUMO_INPUT = createScoringInput('123m 567m 345p 22s 67s +8s', {
   winType: 'tsumo',
   riichi: 'riichi',
-  doraIndicators: parseTiles('3p'),
+  dora: '3p',
   riichiSticks: 1,
 });
 

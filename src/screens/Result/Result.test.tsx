@@ -2,14 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/editorSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { createScoringInput } from '../../../dev/hands/scoreNotation';
 import {
   createResultLaunch,
-  createScoringInput,
   getWinResult,
   PINFU_TSUMO_INPUT,
 } from '../../../dev/testing/resultFixtures';
 import { createRules } from '../../scoring/defaults';
-import { parseTiles } from '../../scoring/notation';
 
 describe('a win by tsumo', () => {
   beforeEach(() => renderApp(createResultLaunch(PINFU_TSUMO_INPUT)));
@@ -96,8 +95,11 @@ describe('a win by ron with the seat wind and honba', () => {
 });
 
 describe('a three-player win', () => {
-  const context = { doraIndicators: parseTiles('W') };
-  const input = createScoringInput('123p 456p 789s 23s 99m +4s', context, { players: 3 }, 1);
+  const input = createScoringInput('123p 456p 789s 23s 99m +4s', {
+    dora: 'W',
+    northCount: 1,
+    rules: { players: 3 },
+  });
 
   beforeEach(() => renderApp(createResultLaunch(input)));
 

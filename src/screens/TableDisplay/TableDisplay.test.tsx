@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
-import {
-  createScoringInput,
-  createTableDisplayLaunch,
-  PINFU_TSUMO_INPUT,
-} from '../../../dev/testing/resultFixtures';
+import { createScoringInput } from '../../../dev/hands/scoreNotation';
+import { createTableDisplayLaunch, PINFU_TSUMO_INPUT } from '../../../dev/testing/resultFixtures';
 
 function listFigures() {
   return screen.getAllByText(/^[\d,]{5,}$/).map(element => element.props.children);

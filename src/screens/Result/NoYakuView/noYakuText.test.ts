@@ -1,8 +1,7 @@
 import { generateHands } from '../../../../dev/hands/generateHands';
-import { createScoringInput } from '../../../../dev/testing/resultFixtures';
+import { createScoringInput } from '../../../../dev/hands/scoreNotation';
 import { stripTermMarkup } from '../../../data/termMarkup';
 import { i18n } from '../../../localization/i18n';
-import { parseTiles } from '../../../scoring/notation';
 import { scoreHand } from '../../../scoring/scoreHand';
 import { describeNearYaku, describeNoYakuReason } from './noYakuText';
 
@@ -24,15 +23,13 @@ it.each([
   ['would score Pinfu, but it needs a closed hand', '123m 567m 78s 99p chi:456p +9s'],
   ['After a call, neither riichi nor a self-draw', '234m 888p 78s 55p pon:222s +9s'],
 ])('gives the reason "%s"', (expectedText, notation) => {
-  const input = createScoringInput(notation, {}, { openTanyao: false });
+  const input = createScoringInput(notation, { rules: { openTanyao: false } });
 
   expect(getTexts(input).reason).toContain(expectedText);
 });
 
 it('says that the dora of the hand need a yaku', () => {
-  const input = createScoringInput('123m 456p 789s 24s 55p +3s', {
-    doraIndicators: parseTiles('4p'),
-  });
+  const input = createScoringInput('123m 456p 789s 24s 55p +3s', { dora: '4p' });
 
   expect(getTexts(input).reason).toContain('Its 3 han of dora would count only with a yaku.');
 });

@@ -1,11 +1,7 @@
 import { generateHands } from '../../../../dev/hands/generateHands';
-import {
-  createScoringInput,
-  getWinResult,
-  PINFU_TSUMO_INPUT,
-} from '../../../../dev/testing/resultFixtures';
+import { createScoringInput } from '../../../../dev/hands/scoreNotation';
+import { getWinResult, PINFU_TSUMO_INPUT } from '../../../../dev/testing/resultFixtures';
 import { i18n } from '../../../localization/i18n';
-import { parseTiles } from '../../../scoring/notation';
 import { scoreHand } from '../../../scoring/scoreHand';
 import { createFuStep } from './fuStep';
 import { createHanStep } from './hanStep';
@@ -43,7 +39,7 @@ describe('createHanStep', () => {
   });
 
   it('marks which indicators select a tile of the hand', () => {
-    const input = createScoringInput(SIMPLES_HAND, { doraIndicators: parseTiles('1m R') });
+    const input = createScoringInput(SIMPLES_HAND, { dora: '1m R' });
 
     expect(createHanStep(createStepInput(input)).items.at(-1).indicatedDora).toMatchObject([
       { dora: { code: '2m' }, isHeld: true },
@@ -75,7 +71,7 @@ describe('createFuStep', () => {
   });
 
   it('says that fu no longer matter from 5 han', () => {
-    const input = createScoringInput(SIMPLES_HAND, { doraIndicators: parseTiles('4p') });
+    const input = createScoringInput(SIMPLES_HAND, { dora: '4p' });
 
     expect(createFuStep(createStepInput(input))).toMatchObject({
       items: [],
@@ -102,11 +98,10 @@ describe('createPointsStep', () => {
   ])(
     'accounts for the absent share when sanmaTsumo is %s',
     (sanmaTsumo, expectedShare, expectedSum) => {
-      const input = createScoringInput(
-        THREE_PLAYER_HAND,
-        { winType: 'tsumo' },
-        { players: 3, sanmaTsumo },
-      );
+      const input = createScoringInput(THREE_PLAYER_HAND, {
+        winType: 'tsumo',
+        rules: { players: 3, sanmaTsumo },
+      });
 
       expect(listRows(createPointsStep(createStepInput(input))).slice(-2)).toEqual([
         `Empty seat's share | ${expectedShare}`,
@@ -122,8 +117,10 @@ describe('createPointsStep', () => {
     ['Fixed from 13 han | 8,000', '2233445566788s +7s', '1s 2s'],
     ['3 yakuman × 8,000 | 24,000', 'WhWhWh GGG RRR EEE S +S', ''],
   ])('explains the basic points as "%s"', (expectedRow, notation, indicators) => {
-    const context = { doraIndicators: parseTiles(indicators) };
-    const input = createScoringInput(notation, context, { kiriageMangan: true });
+    const input = createScoringInput(notation, {
+      dora: indicators,
+      rules: { kiriageMangan: true },
+    });
 
     expect(listRows(createPointsStep(createStepInput(input)))[0]).toBe(
       `Basic points | ${expectedRow}`,
