@@ -106,6 +106,15 @@ describe('undoEdit', () => {
     expect(getState()).toMatchObject({ draftId, draft: { concealed: parseTiles('123m') } });
   });
 
+  it('restores an unfinished hand after a saved hand and a scan replaced it', () => {
+    enterTiles('123m');
+    getState().loadHand(PINFU_TSUMO_INPUT, 'manual');
+    getState().loadScan(parseScan('456p'));
+    getState().undoEdit();
+
+    expect(formatDraft(getState().draft)).toBe('123m');
+  });
+
   it('keeps a scan that replaced an empty draft', () => {
     getState().loadScan(parseScan('456p'));
     getState().undoEdit();

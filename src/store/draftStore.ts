@@ -26,12 +26,12 @@ interface Snapshot {
   draft: Draft;
   /** Identifies one hand across its edits. */
   draftId: string;
+  /** Whether the draft is unchanged since its score was shown. */
+  isScored: boolean;
 }
 
 interface DraftData extends EditorState, Snapshot {
   undoStack: readonly Snapshot[];
-  /** Whether the draft is unchanged since its score was shown. */
-  isScored: boolean;
 }
 
 export interface DraftState extends DraftData {
@@ -59,13 +59,19 @@ function createDraftData(draft: Draft, undoStack: readonly Snapshot[]): DraftDat
   return { draft, draftId: uuid.v4(), cursor: AUTOMATIC_CURSOR, undoStack, isScored: false };
 }
 
-function pushSnapshot({ undoStack, draft, draftId }: DraftData): Snapshot[] {
-  return [...undoStack, { draft, draftId }].slice(-MAX_UNDO_COUNT);
+function pushSnapshot({ undoStack, draft, draftId, isScored }: DraftData): Snapshot[] {
+  return [...undoStack, { draft, draftId, isScored }].slice(-MAX_UNDO_COUNT);
 }
 
 /** Starts another hand. `undoEdit` restores the replaced one. */
 function replaceHand(data: DraftData, draft: Draft): DraftData {
   return createDraftData(draft, isEmptyDraft(data.draft) ? data.undoStack : pushSnapshot(data));
+}
+
+/** Removes every snapshot of each hand whose last snapshot is scored. */
+function removeScoredHands(undoStack: readonly Snapshot[]): Snapshot[] {
+  const isScoredByDraftId = new Map(undoStack.map(({ draftId, isScored }) => [draftId, isScored]));
+  return undoStack.filter(({ draftId }) => !isScoredByDraftId.get(draftId));
 }
 
 function popSnapshot({ undoStack, cursor }: DraftData, rules: RuleSettings): Partial<DraftData> {
@@ -108,10 +114,11 @@ function recordAnswers(
   return {
     draft: dropImpossibleAnswers(setAnswers(data.draft, changes), rules),
     cursor: AUTOMATIC_CURSOR,
-    undoStack: data.undoStack.map(({ draft, draftId }) => ({
-      draft: draftId === data.draftId ? setAnswers(draft, changes) : draft,
-      draftId,
-    })),
+    undoStack: data.undoStack.map(snapshot =>
+      snapshot.draftId === data.draftId
+        ? { ...snapshot, draft: setAnswers(snapshot.draft, changes) }
+        : snapshot,
+    ),
     isScored: false,
   };
 }
@@ -128,9 +135,9 @@ export function createDraftStore(settingsStore: StoreApi<SettingsState>): StoreA
       }
     },
     loadScan(tiles) {
-      const draft = createDraftFromScan(tiles, getRules());
-      // Undoing a scan wastes quota, so only a hand that was never scored stays restorable.
-      set(state => (state.isScored ? createDraftData(draft, []) : replaceHand(state, draft)));
+      const data = replaceHand(get(), createDraftFromScan(tiles, getRules()));
+      // Undoing a scan wastes quota, so only an unfinished hand stays restorable.
+      set({ ...data, undoStack: removeScoredHands(data.undoStack) });
     },
     loadHand(input, source) {
       const draft = dropImpossibleAnswers(createDraftFromInput(input, source), getRules());
