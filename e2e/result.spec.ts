@@ -7,7 +7,8 @@ import {
   PINFU_TSUMO_INPUT,
 } from '../dev/testing/resultFixtures';
 import { createRules } from '../src/scoring/defaults';
-import { getHandTile, getPalette, pickHand } from './support/editor';
+import { getHandTile, getPalette, pickHand, pickTiles } from './support/editor';
+import { getHistoryRows, openHistory } from './support/history';
 import { openApp } from './support/openApp';
 import { answerQuestions, chooseAnswer, getScoreButton } from './support/questions';
 import { getNearYaku, getNoYakuHeading, getPaymentSticks, getScoreHeading } from './support/result';
@@ -159,4 +160,18 @@ test.describe('Table Display', () => {
       }
     });
   }
+});
+
+test('Undo restores an unfinished hand after a saved hand is edited', async ({ page }) => {
+  await openApp(page, { historyEntryCount: 1 });
+  await pressButton(page, 'Pick tiles');
+  await pickTiles(page, '123m');
+  await pressButton(page, 'Back');
+  await openHistory(page);
+  await getHistoryRows(page).first().click();
+  await pressButton(page, 'Edit hand');
+
+  await pressButton(page, 'Undo');
+
+  await expect(page.getByText('3 / 14')).toBeVisible();
 });

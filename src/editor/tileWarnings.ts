@@ -8,7 +8,7 @@ export type TileWarning = 'uncertain' | 'invalid' | undefined;
 
 /**
  * Returns one entry per tile, in tile index order. A suggested correction resolves every problem,
- * so while there is one, no tile is marked as invalid.
+ * so while there is one, only the tiles to correct are marked.
  */
 export function listTileWarnings(
   draft: Draft,
@@ -19,10 +19,14 @@ export function listTileWarnings(
   const suspectIndexes = listSuggestedCorrections(draft, problems, rules).map(({ slot }) =>
     slot.area === 'winTile' ? tiles.length - 1 : slot.index,
   );
-  const invalidIndexes =
-    suspectIndexes.length > 0 ? [] : problems.flatMap(problem => problem.tileIdx);
+  if (suspectIndexes.length > 0) {
+    return tiles.map((_, tileIndex) =>
+      suspectIndexes.includes(tileIndex) ? 'uncertain' : undefined,
+    );
+  }
+  const invalidIndexes = problems.flatMap(problem => problem.tileIdx);
   return tiles.map((tile, tileIndex) => {
-    if (isUncertainTile(tile) || suspectIndexes.includes(tileIndex)) {
+    if (isUncertainTile(tile)) {
       return 'uncertain';
     }
     return invalidIndexes.includes(tileIndex) ? 'invalid' : undefined;

@@ -56,6 +56,26 @@ it('says that Next skips an empty dora slot', () => {
   expect(screen.getByRole('button', { name: 'Next without dora' })).toBeEnabled();
 });
 
+describe('a key that is pressed when every slot is full', () => {
+  beforeEach(() => pressPaletteKeys('123m 567m 345p 22s 678s 3p 9p'));
+
+  it('disables Next', () => {
+    expect(screen.getByRole('button', { name: 'Next · place the tile first' })).toBeDisabled();
+  });
+
+  it('is discarded by Cancel', () => {
+    pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
+  });
+
+  it('can become another dora indicator', () => {
+    pressButton('Add a dora indicator');
+
+    expect(listLabels(/^Dora indicator: 9 of circles/)).toHaveLength(1);
+  });
+});
+
 it('shows the dora that an indicator selects', () => {
   pressButton('Add a dora indicator');
   pressPaletteKeys('9p');

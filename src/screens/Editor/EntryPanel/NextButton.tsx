@@ -37,8 +37,8 @@ function getDisabledLabel(
   problems: readonly HandProblem[],
   t: TFunction,
 ): string | null {
-  if (cursor.kind === 'kanQuestion') {
-    return t('editor.next.kanQuestion');
+  if (cursor.kind === 'kanQuestion' || cursor.kind === 'pendingTile') {
+    return t(`editor.next.${cursor.kind}`);
   }
   return problems.length > 0 ? getProblemLabel(problems[0], t) : null;
 }

@@ -7,6 +7,7 @@ import Button from '../../../components/ui/Button/Button';
 import type { Correction } from '../../../editor/corrections';
 import { putTile } from '../../../editor/tileEdits';
 import { useDraftEditing } from '../../../hooks/useDraftEditing';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useLanguage } from '../../../localization/LanguageContext';
 import { getTileName } from '../../../localization/tileNames';
 import styles, { NOTICE_TILE_WIDTH } from './GuidanceBar.style';
@@ -24,7 +25,9 @@ export default function CorrectionNotice({ corrections }: CorrectionNoticeProps)
   const { t } = useTranslation();
   const language = useLanguage();
   const { draft, rules, applyEdit } = useDraftEditing();
-  const title = t('editor.problems.noWinningShape.title');
+  const { isCompactHeight } = useScreenLayout();
+  // On a short screen the title would push the second row of the hand out of view.
+  const title = isCompactHeight ? undefined : t('editor.problems.noWinningShape.title');
   const message = t('editor.correction.message', { count: corrections.length });
 
   function getLabel({ scannedTile, suggestedTile }: Correction): string {

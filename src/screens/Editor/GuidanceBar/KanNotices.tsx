@@ -30,7 +30,6 @@ function KanNotice({ copies, kanTypes, onAccept, onDecline }: KanNoticeProps): R
     <Notice
       tone="accent"
       title={t('editor.kan.title')}
-      message={t('editor.kan.message')}
       accessory={<TileGroup tiles={copies} tileWidth={NOTICE_TILE_WIDTH} />}
     >
       {kanTypes.map(kanType => (

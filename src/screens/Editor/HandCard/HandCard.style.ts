@@ -17,11 +17,11 @@ export default StyleSheet.create({
     rowGap: spacing.xs,
   },
   slot: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
-  raised: { transform: [{ translateY: -4 }] },
+  raised: { transform: [{ translateY: -3 }] },
   selectionBar: {
     position: 'absolute',
     right: spacing.xs,
-    bottom: -3,
+    bottom: -3.5,
     left: spacing.xs,
     height: 3,
     borderRadius: radii.pill,
