@@ -8,9 +8,9 @@ import {
   TILE_CORNER_RADIUS,
   TILE_VIEW_BOX,
 } from '../../../assets/tiles/tileArt';
-import { isHonorCode, splitSuitedCode } from '../../../scoring/tiles';
 import type { Tile } from '../../../scoring/types';
 import { fontFamilies } from '../../../styles/typography';
+import { calculateLabelLayout, getLabelText } from './tileLabel';
 import { getTileHeight } from './tileSize';
 
 const VIEW_BOX = `0 0 ${TILE_VIEW_BOX.width} ${TILE_VIEW_BOX.height}`;
@@ -19,13 +19,6 @@ const FACE_DOWN_LAYERS = [
   { y: 2, height: 80, fill: TILE_COLORS.back },
   { y: 0, height: 80, fill: TILE_COLORS.backHighlight },
 ];
-
-/** In dp. A small tile enlarges its label to this size and shrinks its face to make room. */
-const MIN_LABEL_SIZE = 8;
-const SMALL_TILE_WIDTH = 30;
-const DEFAULT_LABEL_FONT_SIZE = 14;
-const LABELLED_FACE_TRANSFORM = 'translate(2.5 9.5) scale(0.87)';
-const SMALL_LABELLED_FACE_TRANSFORM = 'translate(2.5 14.5) scale(0.81)';
 
 interface TileGraphicProps extends Tile {
   width: number;
@@ -38,29 +31,21 @@ function TileFace({ code, red, width, hasLabel }: TileGraphicProps): ReactElemen
   if (!hasLabel) {
     return <G>{paths}</G>;
   }
-  const fontSize = Math.max(
-    DEFAULT_LABEL_FONT_SIZE,
-    (MIN_LABEL_SIZE * TILE_VIEW_BOX.width) / width,
-  );
+  const { right, baseline, fontSize, faceTransform } = calculateLabelLayout(width);
+  const { x, y, scale } = faceTransform;
 
   return (
     <>
-      <G
-        transform={
-          width < SMALL_TILE_WIDTH ? SMALL_LABELLED_FACE_TRANSFORM : LABELLED_FACE_TRANSFORM
-        }
-      >
-        {paths}
-      </G>
+      <G transform={[scale, 0, 0, scale, x, y]}>{paths}</G>
       <Text
-        x={56.5}
-        y={2.5 + 0.72 * fontSize}
+        x={right}
+        y={baseline}
         textAnchor="end"
         fontFamily={fontFamilies[900]}
         fontSize={fontSize}
         fill={TILE_COLORS.label}
       >
-        {isHonorCode(code) ? code : splitSuitedCode(code).rank}
+        {getLabelText(code)}
       </Text>
     </>
   );
