@@ -32,6 +32,20 @@ it('puts the winning tile in each set that can hold it', () => {
   expect(decompositions.map(({ wait }) => wait)).toEqual(['ryanmen', 'tanki']);
 });
 
+it('moves the winning tile into the set that it completes', () => {
+  const [{ sets }] = decomposeNotation('123m 456p 789s 2344s +4s');
+
+  expect(sets.map(set => set.tileIdx).slice(2)).toEqual([
+    [9, 10, 13],
+    [6, 7, 8],
+    [12, 11],
+  ]);
+});
+
+it('lists two sets with the same kind of wait once', () => {
+  expect(decomposeNotation('123m 456p 23456s EE +4s')).toMatchObject([{ wait: 'ryanmen' }]);
+});
+
 it('divides thirteen orphans into twelve tiles and the pair', () => {
   const [{ sets }] = decomposeNotation('19m 19p 19s E S W N Wh G R +1m');
 

@@ -2,7 +2,7 @@ import type { Decomposition, HandSet, SetKind, WaitKind, WinShape } from './resu
 import { TILE_CODES, TILE_INFO } from './tiles';
 import type { TileTable } from './tileTable';
 import type { Hand, MeldType } from './types';
-import { findPartitions, type SetPattern } from './winShapes';
+import { findPartitions, type Partition, type SetPattern } from './winShapes';
 
 const MELD_SET_KINDS: Record<MeldType, SetKind> = {
   chi: 'sequence',
@@ -67,46 +67,68 @@ function createConcealedSets(
   }));
 }
 
-function replaceTile(
-  { kind, code, meldType, tileIdx }: HandSet,
-  oldIndex: number,
-  newIndex: number,
-): HandSet {
-  return {
-    kind,
-    code,
-    meldType,
-    tileIdx: tileIdx.map(index => (index === oldIndex ? newIndex : index)),
-  };
-}
-
-/** Returns a copy of `sets` in which two tiles of different sets are exchanged. */
-function swapTiles(sets: HandSet[], firstIndex: number, secondIndex: number): HandSet[] {
+/** Returns `sets` with the winning tile exchanged for the equal tile at `tileIndex`. */
+function moveWinTile(sets: HandSet[], winTileIndex: number, tileIndex: number): HandSet[] {
+  if (tileIndex === winTileIndex) {
+    return sets;
+  }
   return sets.map(set => {
-    if (set.tileIdx.includes(firstIndex)) {
-      return replaceTile(set, firstIndex, secondIndex);
+    if (set.tileIdx.includes(tileIndex)) {
+      return replaceTile(set, tileIndex, winTileIndex);
     }
-    return set.tileIdx.includes(secondIndex) ? replaceTile(set, secondIndex, firstIndex) : set;
+    return set.tileIdx.includes(winTileIndex) ? replaceTile(set, winTileIndex, tileIndex) : set;
   });
 }
 
-function classifyWait(
-  shape: WinShape,
-  { kind, code, ordinals }: SetPattern,
-  winOrdinal: number,
-): WaitKind {
+function replaceTile(set: HandSet, oldIndex: number, newIndex: number): HandSet {
+  const tileIdx = set.tileIdx.slice();
+  tileIdx[tileIdx.indexOf(oldIndex)] = newIndex;
+  return { kind: set.kind, code: set.code, meldType: set.meldType, tileIdx };
+}
+
+/** `position` is that of the winning tile within the set. */
+function classifyWait(shape: WinShape, { kind, code }: SetPattern, position: number): WaitKind {
   if (shape === 'thirteenOrphans') {
     return 'kokushi';
   }
   if (kind !== 'sequence') {
     return kind === 'triplet' ? 'shanpon' : 'tanki';
   }
-  if (ordinals[1] === winOrdinal) {
+  if (position === 1) {
     return 'kanchan';
   }
   // The edge waits are the 7 of 789 and the 3 of 123.
-  const edgeSequenceRank = ordinals[0] === winOrdinal ? 7 : 1;
+  const edgeSequenceRank = position === 0 ? 7 : 1;
   return TILE_INFO[code].rank === edgeSequenceRank ? 'penchan' : 'ryanmen';
+}
+
+/** Adds one decomposition per kind of wait, since two sets with the same kind score the same. */
+function addDecompositions(
+  decompositions: Decomposition[],
+  { shape, patterns }: Partition,
+  hand: Hand,
+  handOrdinals: number[],
+): void {
+  const winTileIndex = handOrdinals.length - 1;
+  const winOrdinal = handOrdinals[winTileIndex];
+  const assignedSets = createConcealedSets(patterns, hand, handOrdinals);
+  if (hand.melds.length > 0) {
+    assignedSets.push(...createMeldSets(hand, handOrdinals));
+  }
+  const waits: WaitKind[] = [];
+  for (let winSetIndex = 0; winSetIndex < patterns.length; winSetIndex += 1) {
+    const position = patterns[winSetIndex].ordinals.lastIndexOf(winOrdinal);
+    if (position === -1) {
+      continue;
+    }
+    const wait = classifyWait(shape, patterns[winSetIndex], position);
+    if (!waits.includes(wait)) {
+      waits.push(wait);
+      const tileIndex = assignedSets[winSetIndex].tileIdx[position];
+      const sets = moveWinTile(assignedSets, winTileIndex, tileIndex);
+      decompositions.push({ shape, sets, winSetIndex, wait });
+    }
+  }
 }
 
 /**
@@ -117,31 +139,10 @@ export function decomposeHand(
   hand: Hand,
   { handOrdinals, looseCounts }: TileTable,
 ): Decomposition[] {
-  const winTileIndex = handOrdinals.length - 1;
-  const winOrdinal = handOrdinals[winTileIndex];
   const decompositions: Decomposition[] = [];
-  findPartitions(looseCounts).forEach(({ shape, patterns }) => {
-    const assignedSets = createConcealedSets(patterns, hand, handOrdinals);
-    if (hand.melds.length > 0) {
-      assignedSets.push(...createMeldSets(hand, handOrdinals));
-    }
-    const waits: WaitKind[] = [];
-    for (let winSetIndex = 0; winSetIndex < patterns.length; winSetIndex += 1) {
-      const pattern = patterns[winSetIndex];
-      const wait =
-        pattern.ordinals.includes(winOrdinal) && classifyWait(shape, pattern, winOrdinal);
-      // Two sets that the winning tile completes with the same kind of wait score the same.
-      if (wait && !waits.includes(wait)) {
-        waits.push(wait);
-        const tileIndex =
-          assignedSets[winSetIndex].tileIdx[pattern.ordinals.lastIndexOf(winOrdinal)];
-        const sets =
-          tileIndex === winTileIndex
-            ? assignedSets
-            : swapTiles(assignedSets, tileIndex, winTileIndex);
-        decompositions.push({ shape, sets, winSetIndex, wait });
-      }
-    }
-  });
+  const partitions = findPartitions(looseCounts);
+  for (let index = 0; index < partitions.length; index += 1) {
+    addDecompositions(decompositions, partitions[index], hand, handOrdinals);
+  }
   return decompositions;
 }

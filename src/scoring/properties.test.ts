@@ -66,6 +66,22 @@ it('gives the same score in any tile and meld order', () => {
   }
 });
 
+it('puts the winning tile in the set at winSetIndex', () => {
+  for (const { input, result } of samples) {
+    expect(result.sets[result.winSetIndex].tileIdx).toContain(listHandTiles(input.hand).length - 1);
+  }
+});
+
+it('does not modify its arguments', () => {
+  expect(samples.slice(0, 300).map(({ input }) => input)).toEqual(generateHands(SEED, 300));
+});
+
+it('suggests riichi for every closed hand without a yaku', () => {
+  for (const { result } of noYakuSamples.filter(sample => !sample.result.isOpen)) {
+    expect(result.nearYaku.map(({ id }) => id)).toContain('riichi');
+  }
+});
+
 it('finds the winning tile among the waits', () => {
   for (const { input } of samples) {
     expect(findWaits(input.hand, input.rules)).toContain(input.hand.winTile.code);

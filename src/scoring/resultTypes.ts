@@ -38,7 +38,7 @@ export interface ScoredYaku {
   id: YakuId;
   /** 13 for a yakuman. */
   han: number;
-  /** Empty for a situational yaku. */
+  /** In no particular order. Empty for a situational yaku. */
   tileIdx: number[];
   /** Null unless `id` is `yakuhai`, which appears once per reason. */
   reason: YakuhaiReason | null;

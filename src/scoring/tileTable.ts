@@ -17,6 +17,7 @@ export interface TileTable {
   malformedTile: Tile | null;
 }
 
+const UNKNOWN_ORDINAL = -1;
 const NORTH_ORDINAL = TILE_INFO.N.ordinal;
 
 export function createTileTable(hand: PartialHand, indicators: Indicators): TileTable {
@@ -29,14 +30,16 @@ export function createTileTable(hand: PartialHand, indicators: Indicators): Tile
   /** `offset` is the position of `tile` after the tiles that `handOrdinals` already holds. */
   function countTile(tile: Tile, offset: number): number {
     const ordinal = TILE_INFO[tile.code]?.ordinal;
+    if (ordinal === undefined) {
+      malformedTile = tile;
+      return UNKNOWN_ORDINAL;
+    }
     if (tile.red) {
       redOrdinals.push(ordinal);
       redIndexes.push(handOrdinals.length + offset);
       if (!FIVE_ORDINALS.includes(ordinal)) {
         malformedTile = tile;
       }
-    } else if (ordinal === undefined) {
-      malformedTile = tile;
     }
     counts[ordinal] += 1;
     return ordinal;
