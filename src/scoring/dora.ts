@@ -1,5 +1,14 @@
 import type { DoraKind, ScoredDora } from './resultTypes';
-import { DRAGONS, isCodeInPlay, RANKS, SUITS, TILE_INFO, WINDS } from './tiles';
+import {
+  DRAGONS,
+  isCodeInPlay,
+  NORTH_ORDINAL,
+  RANKS,
+  SUITS,
+  TILE_CODES,
+  TILE_INFO,
+  WINDS,
+} from './tiles';
 import type { TileTable } from './tileTable';
 import type { RuleSettings, ScoringInput, Tile, TileCode } from './types';
 
@@ -9,31 +18,37 @@ const DORA_CYCLES: readonly (readonly TileCode[])[] = [
   DRAGONS,
 ];
 
-const NEXT_CODES = Object.fromEntries(
-  DORA_CYCLES.flatMap(cycle =>
-    cycle.map((code, index) => [code, cycle[(index + 1) % cycle.length]]),
-  ),
-) as Record<TileCode, TileCode>;
+function mapIndicatorsToDora(players: RuleSettings['players']): Record<TileCode, number> {
+  const entries = DORA_CYCLES.flatMap(cycle =>
+    cycle.map((indicator, index) => {
+      const followingCodes = [...cycle.slice(index + 1), ...cycle];
+      const [code] = followingCodes.filter(other => isCodeInPlay(other, { players }));
+      return [indicator, TILE_INFO[code].ordinal];
+    }),
+  );
+  return Object.fromEntries(entries);
+}
+
+/** The ordinal of the dora, by number of players and indicator. */
+const DORA_ORDINALS = { 3: mapIndicatorsToDora(3), 4: mapIndicatorsToDora(4) };
 
 /** Returns the tile that `indicator` makes dora: the next one in its cycle that is in play. */
 export function getDoraCode(indicator: TileCode, rules: Pick<RuleSettings, 'players'>): TileCode {
-  const nextCode = NEXT_CODES[indicator];
-  return isCodeInPlay(nextCode, rules) ? nextCode : getDoraCode(nextCode, rules);
+  return TILE_CODES[DORA_ORDINALS[rules.players][indicator]];
 }
 
 function countIndicatedDora(
   kind: DoraKind,
   indicators: Tile[],
-  { hand, rules }: ScoringInput,
+  input: ScoringInput,
   handOrdinals: number[],
 ): ScoredDora | null {
   const tileIdx: number[] = [];
   let han = 0;
   for (let index = 0; index < indicators.length; index += 1) {
-    const code = getDoraCode(indicators[index].code, rules);
-    const { ordinal } = TILE_INFO[code];
-    if (code === 'N') {
-      han += hand.northCount;
+    const ordinal = DORA_ORDINALS[input.rules.players][indicators[index].code];
+    if (ordinal === NORTH_ORDINAL) {
+      han += input.hand.northCount;
     }
     let tileIndex = handOrdinals.indexOf(ordinal);
     while (tileIndex !== -1) {

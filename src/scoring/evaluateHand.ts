@@ -39,11 +39,11 @@ function selectBetterEvaluation(first: Evaluation, second: Evaluation): Evaluati
 
 function evaluateDecomposition(
   decomposition: Decomposition,
+  isOpen: boolean,
   input: ScoringInput,
   table: TileTable,
 ): Evaluation {
-  const { hand, context, rules } = input;
-  const isOpen = isOpenHand(hand);
+  const { context, rules } = input;
   const features = extractFeatures(decomposition, isOpen, table);
   const yaku = findYaku(features, context, rules);
   const isYakuman = yaku[0]?.han === YAKUMAN_HAN;
@@ -64,9 +64,10 @@ export function evaluateHand(
   table: TileTable = createTileTable(input.hand, input.context),
 ): Evaluation | null {
   const decompositions = decomposeHand(input.hand, table);
+  const isOpen = isOpenHand(input.hand);
   let best: Evaluation | null = null;
   for (let index = 0; index < decompositions.length; index += 1) {
-    const evaluation = evaluateDecomposition(decompositions[index], input, table);
+    const evaluation = evaluateDecomposition(decompositions[index], isOpen, input, table);
     best = best ? selectBetterEvaluation(best, evaluation) : evaluation;
   }
   return best;

@@ -22,14 +22,19 @@ export const LIMIT_TIERS: readonly LimitTier[] = [
   { limit: 'mangan', minHan: MANGAN_HAN, basicPoints: MANGAN_BASIC_POINTS },
 ];
 
+/** Indexed by han, up to the han before the highest tier. */
+const TIERS_BY_HAN = Array.from({ length: LIMIT_TIERS[0].minHan }, (_, han) =>
+  LIMIT_TIERS.find(({ minHan }) => han >= minHan),
+);
+
 /** For ordinary yaku and dora: 13 han or more are one counted yakuman. */
 export function calculateHandValue(
   han: number,
   fu: number,
   { kiriageMangan }: Pick<RuleSettings, 'kiriageMangan'>,
 ): HandValue {
-  const tier = han >= MANGAN_HAN && LIMIT_TIERS.find(({ minHan }) => han >= minHan);
-  if (tier) {
+  if (han >= MANGAN_HAN) {
+    const tier = TIERS_BY_HAN[han] ?? LIMIT_TIERS[0];
     return { basicPoints: tier.basicPoints, limit: tier.limit, isKiriage: false };
   }
   const basicPoints = fu * 2 ** (han + 2);

@@ -1,4 +1,10 @@
-import { createZeroCounts, FIVE_ORDINALS, TILE_INFO, type TileCounts } from './tiles';
+import {
+  createZeroCounts,
+  FIVE_ORDINALS,
+  NORTH_ORDINAL,
+  TILE_INFO,
+  type TileCounts,
+} from './tiles';
 import type { Indicators, PartialHand, Tile } from './types';
 
 /** Every visible tile as a number. It is built once, then read by validation, sets and dora. */
@@ -18,7 +24,6 @@ export interface TileTable {
 }
 
 const UNKNOWN_ORDINAL = -1;
-const NORTH_ORDINAL = TILE_INFO.N.ordinal;
 
 export function createTileTable(hand: PartialHand, indicators: Indicators): TileTable {
   const counts = createZeroCounts();

@@ -57,6 +57,8 @@ export function listOrdinals(predicate: (info: TileInfo) => boolean): number[] {
 
 export const FIVE_ORDINALS: readonly number[] = listOrdinals(({ rank }) => rank === 5);
 
+export const NORTH_ORDINAL = TILE_INFO.N.ordinal;
+
 export const COPIES_PER_TILE = 4;
 
 /** The number of tiles of each kind, indexed by ordinal. */

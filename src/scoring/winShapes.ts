@@ -132,7 +132,8 @@ function findThirteenOrphans(counts: TileCounts): Partition | null {
 /** `counts` holds the tiles outside the melds of a hand of `HAND_SIZE` tiles. */
 export function findPartitions(counts: TileCounts): Partition[] {
   const partitions: Partition[] = [];
-  searchPartitions(partitions, 0, counts.slice(), []);
+  const lowestOrdinal = counts.findIndex(Boolean);
+  searchPartitions(partitions, lowestOrdinal, counts.slice(), []);
   // Seven pairs can also be four sets and a pair; thirteen orphans cannot.
   const irregularPartition =
     findSevenPairs(counts) ?? (partitions.length === 0 && findThirteenOrphans(counts));

@@ -34,7 +34,8 @@ export function awardSequenceYaku(
     if (sameRankSequences) {
       awardYaku('sanshokuDoujun', listSetTileIndexes(sameRankSequences));
     }
-    const straight = findStraight(sequences);
+    // 123 and 789 leave at most three sets of simples.
+    const straight = features.simpleSetCount <= 3 && findStraight(sequences);
     if (straight) {
       awardYaku('ittsu', listSetTileIndexes(straight));
     }

@@ -15,10 +15,12 @@ const STRAIGHT_TRIOS: Trios = Object.fromEntries(
 function findTrio(sets: HandSet[], trios: Trios): HandSet[] | null {
   for (let index = 0; index < sets.length; index += 1) {
     const otherCodes = trios[sets[index].code];
-    const second = otherCodes && findSet(sets, otherCodes[0]);
-    const third = second && findSet(sets, otherCodes[1]);
-    if (third) {
-      return [sets[index], second, third];
+    if (otherCodes) {
+      const second = findSet(sets, otherCodes[0]);
+      const third = second && findSet(sets, otherCodes[1]);
+      if (third) {
+        return [sets[index], second, third];
+      }
     }
   }
   return null;
