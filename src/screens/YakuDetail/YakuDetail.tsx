@@ -44,7 +44,7 @@ export default function YakuDetail({ navigation, route }: RouteProps<'YakuDetail
 
   function openResult(): void {
     const { hand, context, rules } = validExample;
-    navigation.push('Result', { origin: 'example', hand, context, rules });
+    navigation.navigate('Result', { origin: 'example', hand, context, rules });
   }
 
   return (
