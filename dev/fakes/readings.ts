@@ -1,8 +1,8 @@
+import { CLIENT_TIMEOUT_MS } from '../../src/protocol/http';
 import type { RecognizedTile, TileZone } from '../../src/protocol/scan';
 import { parseTile, parseTiles } from '../../src/scoring/notation';
 import type { Tile } from '../../src/scoring/types';
 import type { RelayClientError } from '../../src/services/relayClient/RelayClientError';
-import { CLIENT_TIMEOUT_MS } from '../../src/protocol/http';
 
 const HIGH_CONFIDENCE = 0.98;
 const LOW_CONFIDENCE = 0.42;

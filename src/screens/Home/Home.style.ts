@@ -23,7 +23,7 @@ export default StyleSheet.create({
   },
   twoColumnBody: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
   // The padding leaves room for two lines of the status row.
-  brandColumn: { flex: 1, paddingBottom: 60 },
+  brandColumn: { flex: 1, paddingBottom: 80 },
   menuColumn: { flex: 1 },
   brand: { alignItems: 'center' },
   name: { marginTop: spacing.sm, fontSize: 44, lineHeight: 52 },

@@ -57,6 +57,7 @@ export default function QuotaMessage({
       warning={noticeId && t(`scan.quota.notices.${noticeId}`)}
       status={t('scan.quota.adsLeft', { adCount, adLimit: DAILY_AD_LIMIT })}
       action={action}
+      isPickTilesMainAction={adCount === 0 && !pendingBonus}
       onPickTiles={onPickTiles}
     />
   );

@@ -23,6 +23,7 @@ interface SheetMessageProps {
   status: string;
   /** The button above Pick tiles. */
   action: ReactNode;
+  isPickTilesMainAction?: boolean;
   onPickTiles(): void;
 }
 
@@ -34,6 +35,7 @@ export default function SheetMessage({
   warning,
   status,
   action,
+  isPickTilesMainAction = false,
   onPickTiles,
 }: SheetMessageProps): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +65,11 @@ export default function SheetMessage({
         <View style={[styles.actions, columnStyle]}>
           <Pill label={status} tone="accent" style={styles.status} />
           {action}
-          <Button label={t('common.pickTiles')} variant="secondary" onPress={onPickTiles} />
+          <Button
+            label={t('common.pickTiles')}
+            variant={isPickTilesMainAction ? 'action' : 'secondary'}
+            onPress={onPickTiles}
+          />
         </View>
       </View>
     </>
