@@ -9,7 +9,7 @@ interface RenderAppOptions extends LaunchOptions {
   services?: Partial<Services>;
 }
 
-/** Renders the whole app on fake services and waits for its first screen. */
+/** Renders the whole app on fake services and waits for its first screen and quota refresh. */
 export async function renderApp({
   services: overrides,
   ...launchOptions

@@ -51,6 +51,15 @@ describe('a successful scan', () => {
     expect(queryTileReview()).toBeOnTheScreen();
   });
 
+  it('removes Camera from the navigation stack', async () => {
+    await renderCamera();
+    await takePhoto();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Nanten' })).toBeOnTheScreen();
+  });
+
   it('sends one photo for two taps in the same frame', async () => {
     const tileReader = createUncancellableReader();
     await renderCamera({}, { tileReader });

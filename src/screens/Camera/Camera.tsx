@@ -23,7 +23,7 @@ export default function Camera({ navigation }: RouteProps<'Camera'>): ReactEleme
     onSuccess(tiles) {
       playHaptic('confirmation');
       draftStore.getState().loadScan(tiles);
-      navigation.replace('Editor');
+      navigation.popTo('Editor');
     },
     onFailure(failure) {
       playHaptic('rejection');
@@ -58,7 +58,7 @@ export default function Camera({ navigation }: RouteProps<'Camera'>): ReactEleme
   function pickTiles(): void {
     cancelScan();
     draftStore.getState().prepareManualEntry();
-    navigation.replace('Editor');
+    navigation.popTo('Editor');
   }
 
   const closeCamera = (): void => navigation.pop();

@@ -1,10 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderApp } from '../../../dev/testing/renderApp';
 import { advanceTime, renderScenario, setAppState } from '../../../dev/testing/scanSteps';
 
 const ONE_MINUTE_BEFORE_MIDNIGHT = new Date(2027, 0, 8, 23, 59);
 
 beforeEach(() => jest.useFakeTimers({ now: ONE_MINUTE_BEFORE_MIDNIGHT }));
+
+it("shows the relay's quota at launch", async () => {
+  const quota = { date: '2027-01-08', used: 6, bonusGranted: 0, adsWatched: 0 };
+
+  await renderApp({ services: { quotaClient: { getQuota: async () => quota } } });
+
+  expect(screen.getByText('14 / 20 scans left')).toBeOnTheScreen();
+});
 
 it.each([
   [{ used: 6, bonusGranted: 0, adsWatched: 0 }, '14 / 20 scans left'],
