@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Animated,
   Easing,
@@ -44,6 +51,7 @@ export default function Overlay({
 }: OverlayProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const progress = useAnimatedValue(0);
+  const isFullyOpenRef = useRef(false);
   const [isPresented, setIsPresented] = useState(isVisible);
   if (isVisible && !isPresented) {
     setIsPresented(true);
@@ -69,12 +77,20 @@ export default function Overlay({
       useNativeDriver: true,
     });
     animation.start(({ finished }) => {
+      isFullyOpenRef.current = finished && isVisible;
       if (finished && !isVisible) {
         dismissModal();
       }
     });
     return animation.stop;
   }, [isVisible, isPresented, isMotionReduced, progress]);
+
+  // The second tap of a double tap lands on the backdrop while the overlay is still opening.
+  function handleBackdropPress(): void {
+    if (isFullyOpenRef.current) {
+      onClose();
+    }
+  }
 
   return (
     <Modal
@@ -95,7 +111,7 @@ export default function Overlay({
             style={StyleSheet.absoluteFill}
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            onPress={handleBackdropPress}
           />
         </Animated.View>
         {renderContent(progress)}
