@@ -9,8 +9,7 @@ import {
   TILE_VIEW_BOX,
 } from '../../../assets/tiles/tileArt';
 import type { Tile } from '../../../scoring/types';
-import { fontFamilies } from '../../../styles/typography';
-import { calculateLabelLayout, getLabelText } from './tileLabel';
+import { calculateLabelLayout, getLabelText, LABEL_FONT } from './tileLabel';
 import { getTileHeight } from './tileSize';
 
 const VIEW_BOX = `0 0 ${TILE_VIEW_BOX.width} ${TILE_VIEW_BOX.height}`;
@@ -41,7 +40,7 @@ function TileFace({ code, red, width, hasLabel }: TileGraphicProps): ReactElemen
         x={right}
         y={baseline}
         textAnchor="end"
-        fontFamily={fontFamilies[900]}
+        {...LABEL_FONT}
         fontSize={fontSize}
         fill={TILE_COLORS.label}
       >

@@ -1,6 +1,10 @@
 import { TILE_VIEW_BOX } from '../../../assets/tiles/tileArt';
 import { isHonorCode, splitSuitedCode } from '../../../scoring/tiles';
 import type { TileCode } from '../../../scoring/types';
+import { fontFamilies } from '../../../styles/typography';
+
+/** Without the weight, react-native-svg on iOS selects the lightest face of the Nunito family. */
+export const LABEL_FONT = { fontFamily: fontFamilies[900], fontWeight: '900' } as const;
 
 /** In dp. A small tile enlarges its label to this size and shrinks its face to make room. */
 const MIN_LABEL_SIZE = 8;

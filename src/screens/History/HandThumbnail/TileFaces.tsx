@@ -5,10 +5,10 @@ import { getFacePaths, TILE_COLORS } from '../../../assets/tiles/tileArt';
 import {
   calculateLabelLayout,
   getLabelText,
+  LABEL_FONT,
   type FaceTransform,
 } from '../../../components/mahjong/TileView/tileLabel';
 import { useSettingsStore } from '../../../store/StoresContext';
-import { fontFamilies } from '../../../styles/typography';
 import type { TilePosition } from './thumbnailLayout';
 
 const IDENTITY_TRANSFORM: FaceTransform = { x: 0, y: 0, scale: 1 };
@@ -34,12 +34,7 @@ export default function TileFaces({ positions, tileWidth }: TileFacesProps): Rea
         <Path key={index} d={d} fill={fill} transform={[scale, 0, 0, scale, x + faceX, faceY]} />
       ))}
       {hasLabels && (
-        <Text
-          textAnchor="end"
-          fontFamily={fontFamilies[900]}
-          fontSize={fontSize}
-          fill={TILE_COLORS.label}
-        >
+        <Text textAnchor="end" {...LABEL_FONT} fontSize={fontSize} fill={TILE_COLORS.label}>
           {positions.map(({ tile, x }, index) => (
             <TSpan key={index} x={x + right} y={baseline}>
               {getLabelText(tile.code)}
