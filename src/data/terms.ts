@@ -57,6 +57,8 @@ export interface Term {
   id: TermId;
   /** Tile notation in which spaces separate groups. */
   tiles?: string;
+  /** `called` turns one tile of each group sideways; `arrow` points from one tile to another. */
+  tileLayout?: 'called' | 'arrow';
   /** Additional search keywords in any language. */
   aliases: string[];
   text: Localized<TermText>;

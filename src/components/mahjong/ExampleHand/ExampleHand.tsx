@@ -13,6 +13,8 @@ import { formatWinType, listSituationLabels, listWindLabels } from './situationL
 
 const MAX_TILE_WIDTH = 34;
 const WIN_TILE_WIDTH = 21;
+/** Leaves a visible gap between two outlined sets. */
+const OUTLINED_SET_GAP = 11;
 
 interface ExampleHandProps {
   example: Example;
@@ -32,6 +34,7 @@ export default function ExampleHand({ example, getEmphasis }: ExampleHandProps):
         width={cardContentWidth}
         maxTileWidth={MAX_TILE_WIDTH}
         preferredRowCount={2}
+        setGap={OUTLINED_SET_GAP}
         getEmphasis={getEmphasis}
       />
       <View style={styles.situation}>

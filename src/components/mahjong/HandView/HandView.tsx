@@ -5,7 +5,7 @@ import { listHandTiles } from '../../../scoring/tiles';
 import type { Hand } from '../../../scoring/types';
 import TileGroup from '../TileGroup/TileGroup';
 import type { TileEmphasis } from '../TileView/TileView';
-import { calculateHandLayout, type DisplayedSet } from './handLayout';
+import { calculateHandLayout, SET_GAP, type DisplayedSet } from './handLayout';
 import styles from './HandView.style';
 
 interface HandViewProps {
@@ -15,6 +15,7 @@ interface HandViewProps {
   width: number;
   maxTileWidth?: number;
   preferredRowCount?: number;
+  setGap?: number;
   getEmphasis?(tileIndex: number): TileEmphasis | undefined;
 }
 
@@ -25,15 +26,21 @@ export default function HandView({
   width,
   maxTileWidth = 34,
   preferredRowCount = 1,
+  setGap = SET_GAP,
   getEmphasis,
 }: HandViewProps): ReactElement {
   const tiles = listHandTiles(hand);
-  const { tileWidth, rows } = calculateHandLayout(sets, { width, maxTileWidth, preferredRowCount });
+  const { tileWidth, rows } = calculateHandLayout(sets, {
+    width,
+    maxTileWidth,
+    preferredRowCount,
+    setGap,
+  });
 
   return (
     <View style={styles.hand}>
       {rows.map((row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, { gap: setGap }]}>
           {row.map(({ tileIdx, meldType }, setIndex) => (
             <TileGroup
               key={setIndex}

@@ -15,6 +15,7 @@ interface HandLayoutLimits {
   width: number;
   maxTileWidth: number;
   preferredRowCount: number;
+  setGap?: number;
 }
 
 interface HandLayout {
@@ -24,8 +25,8 @@ interface HandLayout {
 
 function wrapSets(
   sets: readonly DisplayedSet[],
-  width: number,
   tileWidth: number,
+  { width, setGap = SET_GAP }: HandLayoutLimits,
 ): DisplayedSet[][] {
   const rows: DisplayedSet[][] = [];
   let remainingWidth = 0;
@@ -36,7 +37,7 @@ function wrapSets(
       remainingWidth = width;
     }
     rows[rows.length - 1].push(set);
-    remainingWidth -= setWidth + SET_GAP;
+    remainingWidth -= setWidth + setGap;
   }
   return rows;
 }
@@ -50,7 +51,7 @@ export function calculateHandLayout(
   const fittingWidths = sets.map(set => Math.floor(width / set.tileIdx.length) - TILE_GAP);
   const initialTileWidth = Math.max(MIN_TILE_WIDTH, Math.min(maxTileWidth, ...fittingWidths));
   for (let tileWidth = initialTileWidth; tileWidth >= MIN_TILE_WIDTH; tileWidth -= 0.5) {
-    const rows = wrapSets(sets, width, tileWidth);
+    const rows = wrapSets(sets, tileWidth, limits);
     if (rows.length <= preferredRowCount) {
       return { tileWidth, rows };
     }

@@ -7,6 +7,7 @@ import { parseTiles } from '../../../scoring/notation';
 import { colors } from '../../../styles/theme';
 import AppText from '../../ui/AppText/AppText';
 import TermText from '../TermText/TermText';
+import TileArrow from '../TileArrow/TileArrow';
 import TileGroup from '../TileGroup/TileGroup';
 import styles from './TermDefinition.style';
 
@@ -14,6 +15,35 @@ const TILE_WIDTH = 31;
 
 interface TermDefinitionProps {
   term: Term;
+}
+
+function TermTiles({ term: { tiles, tileLayout } }: TermDefinitionProps): ReactElement | null {
+  if (!tiles) {
+    return null;
+  }
+  if (tileLayout === 'arrow') {
+    const [source, target] = parseTiles(tiles);
+    return (
+      <TileArrow
+        source={source}
+        target={target}
+        tileWidth={TILE_WIDTH}
+        targetEmphasis="highlighted"
+      />
+    );
+  }
+  return (
+    <View style={styles.tiles}>
+      {tiles.split(' ').map((notation, index) => (
+        <TileGroup
+          key={index}
+          tiles={parseTiles(notation)}
+          tileWidth={TILE_WIDTH}
+          meldType={tileLayout === 'called' ? 'pon' : null}
+        />
+      ))}
+    </View>
+  );
 }
 
 export default function TermDefinition({ term }: TermDefinitionProps): ReactElement {
@@ -28,13 +58,7 @@ export default function TermDefinition({ term }: TermDefinitionProps): ReactElem
         <AppText color={colors.textSecondary}>{subtitle}</AppText>
       </View>
       <TermText>{body}</TermText>
-      {term.tiles && (
-        <View style={styles.tiles}>
-          {term.tiles.split(' ').map((notation, index) => (
-            <TileGroup key={index} tiles={parseTiles(notation)} tileWidth={TILE_WIDTH} />
-          ))}
-        </View>
-      )}
+      <TermTiles term={term} />
     </View>
   );
 }
