@@ -5,6 +5,9 @@ import type { Services } from '../../src/services/Services';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { prepareLaunch, type LaunchOptions } from './launchOptions';
 
+// Jest's mock ends a native animation on a timer. A real timer would update state outside act().
+jest.useFakeTimers();
+
 interface RenderAppOptions extends LaunchOptions {
   services?: Partial<Services>;
 }

@@ -14,7 +14,6 @@ interface RenderedScenario {
   changeScenario(changes: ScenarioChanges): Promise<void>;
 }
 
-/** Needs Jest's fake timers, as every step of this module does. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -17,8 +17,6 @@ import { getLocalDate } from '../../services/localTime';
 
 const READ_FAILED_MESSAGE = "Couldn't read tiles. Try again or pick tiles.";
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Answers after one second, even when its signal has aborted. */
 function createUncancellableReader() {
   const response = {

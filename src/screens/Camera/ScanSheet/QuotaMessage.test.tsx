@@ -10,8 +10,6 @@ import {
 
 const BONUS_COUNTER_TEXT = '5 bonus scans left';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function startAd(scenario) {
   const renderedScenario = await renderCamera({ quota: 'used', ...scenario });
   await pressButton('Take photo');

@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { pressButton, renderCamera, setAppState } from '../../../../dev/testing/scanSteps';
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Behaves as Android does after a first refusal. */
 function createRefusingCamera() {
   return {
