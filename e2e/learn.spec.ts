@@ -1,17 +1,18 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
+import type { LessonId } from '../src/data/lessons';
 import { openApp } from './support/openApp';
 
-const DORA_LESSON = { route: { name: 'Lesson', params: { lessonId: 'dora' } } };
+const DORA_LESSON = { route: { name: 'Lesson', params: { lessonId: 'dora' } } } as const;
 
-async function swipePage(page, startX, endX, y = 250) {
+async function swipePage(page: Page, startX: number, endX: number, y = 250) {
   await page.mouse.move(startX, y);
   await page.mouse.down();
   await page.mouse.move(endX, y, { steps: 8 });
   await page.mouse.up();
 }
 
-async function openQuestion(page, lessonId) {
+async function openQuestion(page: Page, lessonId: LessonId) {
   await openApp(page, { route: { name: 'Lesson', params: { lessonId } } });
   for (let pageIndex = 0; pageIndex < 5; pageIndex++) {
     await page.getByRole('button', { name: 'Next' }).click();
@@ -39,7 +40,7 @@ test('a swipe that starts on an answer does not select it', async ({ page }) => 
   await openQuestion(page, 'dora');
   const answer = page.getByRole('radio', { name: '9 of circles' });
   await answer.hover();
-  const { y, height } = await answer.boundingBox();
+  const { y, height } = (await answer.boundingBox())!;
 
   await swipePage(page, 80, 320, y + height / 2);
   await page.getByRole('button', { name: 'Next' }).click();

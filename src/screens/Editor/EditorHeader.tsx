@@ -7,13 +7,12 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/ui/IconButton/IconButton';
 import ScreenHeader from '../../components/ui/ScreenHeader/ScreenHeader';
 import { hasUnplacedTile } from '../../editor/editorState';
-import type { RouteProps } from '../../navigation/routes';
 import { useDraftStore } from '../../store/StoresContext';
 import ClearButton from './ClearButton';
 
 function EditorHeader(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<RouteProps<'Editor'>['navigation']>();
+  const navigation = useNavigation();
   const isScanned = useDraftStore(state => state.draft.source === 'camera');
   const canUndo = useDraftStore(
     state => state.undoStack.length > 0 || hasUnplacedTile(state.cursor),
@@ -35,7 +34,7 @@ function EditorHeader(): ReactElement {
             <IconButton
               icon={Camera}
               label={t('editor.retake')}
-              onPress={() => navigation.replace('Camera')}
+              onPress={() => navigation.navigate('Camera')}
             />
           ) : (
             <ClearButton />
