@@ -46,7 +46,12 @@ export default function GuidanceBar(props: GuidanceBarProps): ReactElement {
   const { isCompactHeight } = useScreenLayout();
 
   return (
-    <View aria-live="polite" style={[styles.bar, isCompactHeight && styles.compactBar]}>
+    // Android would otherwise flatten this layout-only view and lose its live region.
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.bar, isCompactHeight && styles.compactBar]}
+    >
       <GuidanceContent {...props} />
     </View>
   );

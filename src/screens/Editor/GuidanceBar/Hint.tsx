@@ -9,6 +9,7 @@ import TermText from '../../../components/mahjong/TermText/TermText';
 import Icon from '../../../components/ui/Icon/Icon';
 import type { HintId } from '../../../editor/guidance';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { colors } from '../../../styles/theme';
 import styles from './GuidanceBar.style';
 
@@ -27,6 +28,8 @@ interface HintProps {
 function Hint({ id }: HintProps): ReactElement {
   const { t } = useTranslation();
   const { isCompactHeight } = useScreenLayout();
+  const hint = t(`editor.hints.${id}`);
+  useVoiceOverAnnouncement(hint, { isAnnouncedOnMount: true });
 
   return (
     <View style={styles.hint}>
@@ -36,7 +39,7 @@ function Hint({ id }: HintProps): ReactElement {
         color={colors.textSecondary}
         style={styles.hintText}
       >
-        {t(`editor.hints.${id}`)}
+        {hint}
       </TermText>
     </View>
   );

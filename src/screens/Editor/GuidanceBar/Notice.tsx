@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import TermText from '../../../components/mahjong/TermText/TermText';
 import Card from '../../../components/ui/Card/Card';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { colors } from '../../../styles/theme';
 import type { Tone } from '../../../styles/tones';
 import styles from './GuidanceBar.style';
@@ -27,6 +28,7 @@ export default function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { isCompactHeight } = useScreenLayout();
+  useVoiceOverAnnouncement(title ?? message ?? '', { isAnnouncedOnMount: true });
 
   return (
     <Card tone={tone} style={isCompactHeight ? styles.compactNotice : styles.notice}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Button from '../../../components/ui/Button/Button';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import type { Paging } from '../Pager/paging';
 import styles from './LessonFooter.style';
 
@@ -23,16 +24,12 @@ export default function LessonFooter({
   action,
 }: LessonFooterProps): ReactElement {
   const { t } = useTranslation();
+  const pagePosition = t('learn.lesson.pagePosition', { pageNumber: pageIndex + 1, pageCount });
+  useVoiceOverAnnouncement(pagePosition);
 
   return (
     <View style={styles.footer}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('learn.lesson.pagePosition', { pageNumber: pageIndex + 1, pageCount })}
-        aria-live="polite"
-        style={styles.dots}
-      >
+      <View accessible role="img" aria-label={pagePosition} aria-live="polite" style={styles.dots}>
         {Array.from({ length: pageCount }, (_, index) => (
           <View
             key={index}

@@ -16,6 +16,7 @@ import {
 import { clearSlot, putTile } from '../../../editor/tileEdits';
 import { useDraftEditing } from '../../../hooks/useDraftEditing';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import type { Tile } from '../../../scoring/types';
 import { colors } from '../../../styles/theme';
 
@@ -37,6 +38,9 @@ export default function IndicatorSheet({
   const position = slot.index + 1;
   const slotCount = Math.max(countDoraSlots(draft), position);
   const title = t(`questions.${slot.area}.title`);
+  const heading =
+    slotCount > 1 ? t('questions.indicatorPosition', { title, position, slotCount }) : title;
+  useVoiceOverAnnouncement(heading);
 
   function isAvailable(tile: Tile): boolean {
     return findSupplyProblems(putTile(draft, slot, tile, rules), rules).length === 0;
@@ -61,7 +65,7 @@ export default function IndicatorSheet({
   return (
     <Sheet isVisible={isVisible} onClose={onClose}>
       <AppText role="heading" aria-live="polite" variant="title" isCentered>
-        {slotCount > 1 ? t('questions.indicatorPosition', { title, position, slotCount }) : title}
+        {heading}
       </AppText>
       <AppText color={colors.textSecondary} isCentered>
         {t(`questions.${slot.area}.message`)}

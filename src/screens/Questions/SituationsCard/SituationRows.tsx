@@ -11,6 +11,7 @@ import IconButton from '../../../components/ui/IconButton/IconButton';
 import SwitchIndicator from '../../../components/ui/SwitchIndicator/SwitchIndicator';
 import type { Situation } from '../../../editor/draft';
 import { useDraftEditing } from '../../../hooks/useDraftEditing';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { colors } from '../../../styles/theme';
 import styles from './SituationsCard.style';
 
@@ -66,6 +67,7 @@ export function CounterRow({ counter }: { counter: 'honba' | 'riichiSticks' }): 
   const { t } = useTranslation();
   const { draft, updateAnswers } = useDraftEditing();
   const count = draft.answers[counter];
+  useVoiceOverAnnouncement(t(`questions.counters.${counter}.summary`, { count }));
 
   return (
     <LabelledRow

@@ -7,6 +7,7 @@ import TileGroup from '../../../components/mahjong/TileGroup/TileGroup';
 import type { TileEmphasis } from '../../../components/mahjong/TileView/TileView';
 import AppText from '../../../components/ui/AppText/AppText';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { useLanguage } from '../../../localization/LanguageContext';
 import { getTileName } from '../../../localization/tileNames';
 import type { HandSet } from '../../../scoring/resultTypes';
@@ -61,6 +62,7 @@ export default function ResultHand({
           tiles: formatTileNames(tiles.slice(0, -1)),
           winTile: getTileName(hand.winTile, language),
         });
+  useVoiceOverAnnouncement(description);
 
   return (
     <View accessible role="img" aria-label={description} aria-live="polite">
