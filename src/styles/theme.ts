@@ -7,7 +7,7 @@ export const colors = {
 
   card: 'rgba(255, 255, 255, 0.08)',
   cardBorder: 'rgba(255, 255, 255, 0.15)',
-  control: 'rgba(255, 255, 255, 0.12)',
+  control: 'rgba(255, 255, 255, 0.09)',
   controlBorder: 'rgba(255, 255, 255, 0.28)',
   slotBorder: 'rgba(255, 255, 255, 0.5)',
   divider: 'rgba(255, 255, 255, 0.12)',
@@ -22,7 +22,7 @@ export const colors = {
   onAction: '#2A0756',
 
   accent: '#FFD54F',
-  accentTint: 'rgba(255, 213, 79, 0.14)',
+  accentTint: 'rgba(255, 213, 79, 0.12)',
   accentBorder: 'rgba(255, 213, 79, 0.55)',
   valid: '#7FF0B0',
   validTint: 'rgba(127, 240, 176, 0.12)',
@@ -31,13 +31,13 @@ export const colors = {
   warningTint: 'rgba(255, 159, 67, 0.15)',
   warningBorder: 'rgba(255, 159, 67, 0.65)',
   invalid: '#FF9EA1',
-  invalidTint: 'rgba(255, 110, 115, 0.14)',
+  invalidTint: 'rgba(255, 110, 115, 0.12)',
   invalidBorder: 'rgba(255, 158, 161, 0.55)',
   invalidOutline: '#FF6B70',
   destructive: '#D32F3A',
 
   cameraBackground: '#000000',
-  cameraScrim: 'rgba(0, 0, 0, 0.62)',
+  cameraScrim: 'rgba(0, 0, 0, 0.66)',
 } as const;
 
 export interface GradientDefinition {
