@@ -1,8 +1,7 @@
 import path from 'node:path';
 
 import { describeError } from '../relay/src/describeError';
-
-const DEFAULT_RELAY_PORT = '8787';
+import { DEFAULT_RELAY_PORT } from '../src/protocol/http';
 
 interface RelayDescription {
   relay: string;
@@ -14,7 +13,7 @@ async function startRelayIfConfigured(): Promise<RelayDescription> {
     return { relay: 'simulated; set DATABASE_URL to run the real relay', tileReading: 'simulated' };
   }
   // Vite's configuration reads RELAY_PORT, and the preview reads VITE_VISION_SERVICE.
-  process.env.RELAY_PORT ??= DEFAULT_RELAY_PORT;
+  process.env.RELAY_PORT ??= String(DEFAULT_RELAY_PORT);
   const { startDevelopmentRelay } = await import('./relay/startDevelopmentRelay');
   const port = Number(process.env.RELAY_PORT);
   const { isVisionSimulated } = await startDevelopmentRelay(process.env, port);

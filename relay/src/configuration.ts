@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_RELAY_PORT } from '../../src/protocol/http';
 import { describeIssues } from './describeIssues';
 
 const jsonObjectSchema = z
@@ -42,7 +43,7 @@ export const relayConfigurationSchema = z.object({
   ...databaseConfigurationSchema.shape,
   ...visionConfigurationSchema.shape,
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_RELAY_PORT),
   TRUSTED_PROXIES: addressListSchema.default([]),
   LOG_LEVEL: z.enum(['trace', 'debug', 'info', 'warn', 'error', 'silent']).default('info'),
   MAX_SCANS_PER_ADDRESS_PER_MINUTE: limitSchema.default(60),

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { quotaSchema } from './quota';
 
+export const DEFAULT_RELAY_PORT = 8787;
+
 export const RELAY_PATHS = {
   quota: '/v1/quota',
   bonus: '/v1/quota/bonus',

@@ -3,6 +3,8 @@ import { TILE_CODES } from '../scoring/tiles';
 import { quotaSchema } from './quota';
 
 export const PHOTO_CONTENT_TYPE = 'image/jpeg';
+/** The quality, from 0 to 100, at which the app encodes a photo. */
+export const PHOTO_JPEG_QUALITY = 85;
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 /** Applies to both the width and the height. */
 export const MAX_PHOTO_SIDE_PIXELS = 1600;

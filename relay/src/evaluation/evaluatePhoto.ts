@@ -1,14 +1,12 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { SCAN_DEADLINE_MS } from '../../../src/protocol/http';
-import { MAX_PHOTO_SIDE_PIXELS } from '../../../src/protocol/scan';
+import { MAX_PHOTO_SIDE_PIXELS, PHOTO_JPEG_QUALITY } from '../../../src/protocol/scan';
 import type { Tile } from '../../../src/scoring/types';
 import { describeError } from '../describeError';
 import type { VisionAdapter } from '../vision/visionAdapter';
 import type { PhotoLabel } from './labels';
 import { compareTiles, type PhotoResult } from './metrics';
-
-const PHONE_JPEG_QUALITY = 85;
 
 /** Compresses the file as the phone does before an upload. */
 function loadPhoto(filePath: string): Promise<Buffer> {
@@ -17,7 +15,7 @@ function loadPhoto(filePath: string): Promise<Buffer> {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .jpeg({ quality: PHONE_JPEG_QUALITY })
+    .jpeg({ quality: PHOTO_JPEG_QUALITY })
     .toBuffer();
 }
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { tileZoneSchema, type RecognizedTile } from '../../../src/protocol/scan';
 import { formatTile, parseTile } from '../../../src/scoring/notation';
+import { TILE_ROWS } from '../../../src/scoring/tileRows';
 import { RelayError } from '../RelayError';
-import { TILE_ROWS } from './tileRows';
 
 export const COORDINATE_SCALE = 1000;
 /** A complete mahjong set. */

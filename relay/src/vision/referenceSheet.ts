@@ -7,8 +7,8 @@ import {
   TILE_VIEW_BOX,
 } from '../../../src/assets/tiles/tileArt';
 import { formatTile } from '../../../src/scoring/notation';
+import { TILE_ROWS } from '../../../src/scoring/tileRows';
 import type { Tile } from '../../../src/scoring/types';
-import { TILE_ROWS } from './tileRows';
 
 const TILE_WIDTH = 90;
 const CELL = { width: 104, height: 192, padding: 7, labelTop: 142 };

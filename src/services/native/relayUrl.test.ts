@@ -5,7 +5,10 @@ import { runInNewContext } from 'node:vm';
 function evaluateRelayUrl({ platform, relayUrl }) {
   jest.replaceProperty(process, 'env', { ...process.env, RELAY_URL: relayUrl });
   const { code } = transformFileSync(require.resolve('./relayUrl'));
-  const moduleScope = { exports: {}, require: () => ({ Platform: { OS: platform } }) };
+  const moduleScope = {
+    exports: {},
+    require: name => (name === 'react-native' ? { Platform: { OS: platform } } : require(name)),
+  };
   runInNewContext(code, moduleScope);
   return moduleScope.exports.getRelayUrl();
 }

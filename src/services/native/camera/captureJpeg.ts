@@ -1,8 +1,7 @@
 import type { CameraPhotoOutput } from 'react-native-vision-camera';
 
+import { PHOTO_JPEG_QUALITY } from '../../../protocol/scan';
 import { calculatePhotoGeometry, type Size } from './photoGeometry';
-
-const JPEG_QUALITY = 85;
 
 interface NativeObject {
   dispose(): void;
@@ -28,7 +27,7 @@ export async function captureJpeg(
     const scaledImage = trackObject(await image.resizeAsync(scaledSize.width, scaledSize.height));
     const { x, y, width, height } = cropRect;
     const croppedImage = trackObject(await scaledImage.cropAsync(x, y, x + width, y + height));
-    const { buffer } = await croppedImage.toEncodedImageDataAsync('jpg', JPEG_QUALITY);
+    const { buffer } = await croppedImage.toEncodedImageDataAsync('jpg', PHOTO_JPEG_QUALITY);
     return buffer;
   } finally {
     // On Android, a resize or crop that changes nothing shares its source's bitmap, so no image can
