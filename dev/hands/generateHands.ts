@@ -23,7 +23,7 @@ import { createHandTemplate } from './handTemplates';
 import { createRandom, type Random } from './random';
 
 /** Each situation is applied with its probability wherever it is possible. */
-const SITUATIONS: readonly [Partial<WinContext>, number][] = [
+const SITUATION_PROBABILITIES: readonly [Partial<WinContext>, number][] = [
   [{ firstDraw: true }, 0.03],
   [{ riichi: 'riichi' }, 0.4],
   [{ riichi: 'double' }, 0.04],
@@ -123,7 +123,7 @@ function generateContext(
     doraIndicators: wall.splice(0, indicatorCount),
     uraIndicators: wall.splice(0, indicatorCount),
   });
-  for (const [situation, probability] of SITUATIONS) {
+  for (const [situation, probability] of SITUATION_PROBABILITIES) {
     const candidate = { ...context, ...situation };
     if (
       random.nextBoolean(probability) &&

@@ -6,7 +6,7 @@ import type { RuleSettings, ScoringInput, WinContext } from '../../src/scoring/t
 import type { YakuId } from '../../src/scoring/yaku/yakuIds';
 
 /** Overrides of the default context and rules. `dora` and `ura` are indicators in tile notation. */
-interface Situation extends Partial<WinContext> {
+interface SituationOverrides extends Partial<WinContext> {
   dora?: string;
   ura?: string;
   northCount?: number;
@@ -15,7 +15,7 @@ interface Situation extends Partial<WinContext> {
 
 export function createScoringInput(
   notation: string,
-  { dora = '', ura = '', northCount, rules, ...context }: Situation = {},
+  { dora = '', ura = '', northCount, rules, ...context }: SituationOverrides = {},
 ): ScoringInput {
   return {
     hand: parseHand(notation, northCount),
@@ -28,12 +28,12 @@ export function createScoringInput(
   };
 }
 
-export function scoreNotation(notation: string, situation?: Situation): ScoreResult {
+export function scoreNotation(notation: string, situation?: SituationOverrides): ScoreResult {
   const { hand, context, rules } = createScoringInput(notation, situation);
   return scoreHand(hand, context, rules);
 }
 
-export function scoreWin(notation: string, situation?: Situation): WinResult {
+export function scoreWin(notation: string, situation?: SituationOverrides): WinResult {
   const result = scoreNotation(notation, situation);
   if (!result.valid) {
     throw new Error(`notation "${notation}" has no yaku; expected a win`);
@@ -41,7 +41,7 @@ export function scoreWin(notation: string, situation?: Situation): WinResult {
   return result;
 }
 
-export function scoreNoYaku(notation: string, situation?: Situation): NoYakuResult {
+export function scoreNoYaku(notation: string, situation?: SituationOverrides): NoYakuResult {
   const result = scoreNotation(notation, situation);
   if (result.valid) {
     throw new Error(`notation "${notation}" has ${result.yaku[0].id}; expected no yaku`);

@@ -9,9 +9,9 @@ interface CallToggle extends MeldOption {
 }
 
 function compareMelds(first: Meld, second: Meld): number {
-  const compareAt = (index: number): number =>
+  const compareOrdinalsAt = (index: number): number =>
     TILE_INFO[first.tiles[index].code].ordinal - TILE_INFO[second.tiles[index].code].ordinal;
-  return compareAt(0) || compareAt(1);
+  return compareOrdinalsAt(0) || compareOrdinalsAt(1);
 }
 
 /** Returns each set that is or could be called, in tile order so that a toggle does not move it. */

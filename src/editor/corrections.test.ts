@@ -20,7 +20,7 @@ it('suggests only the uncertain tile when it has a correction', () => {
   expect(formatCorrections('12m ?2m 567m 345p 22s 67s +8s')).toEqual(['2m>3m']);
 });
 
-it('suggests several tiles when the confidences single out none', () => {
+it('suggests several tiles when all confidences are equal', () => {
   expect(formatCorrections('122m 567m 345p 22s 67s +8s')).toEqual(['1m>2m', '2m>3m']);
 });
 

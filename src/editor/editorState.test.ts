@@ -19,7 +19,7 @@ function enterTiles(draft, notation, cursor = AUTOMATIC_CURSOR, rules = DEFAULT_
   });
 }
 
-function selectSlot(area, index) {
+function createSelection(area, index) {
   return { kind: 'selection', slot: { area, index } };
 }
 
@@ -56,7 +56,7 @@ describe('a tile that is entered while no slot is active', () => {
   it('only selects a slot that cannot take it', () => {
     expect(pressSlot(state, { area: 'melds', index: 0 }, DEFAULT_RULES)).toEqual({
       draft: state.draft,
-      cursor: selectSlot('melds', 0),
+      cursor: createSelection('melds', 0),
     });
   });
 });
@@ -86,7 +86,7 @@ describe('tile availability', () => {
     const { draft } = enterTiles(
       parseDraft('23m'),
       '1p',
-      selectSlot('concealed', 0),
+      createSelection('concealed', 0),
       THREE_PLAYER_RULES,
     );
 
@@ -140,7 +140,7 @@ describe('a call mode', () => {
     );
   });
 
-  it.each(['8m', '9s', 'E', 'R'])('starts no run at %s', tile => {
+  it.each(['8m', '9s', 'E', 'R'])('starts no sequence at %s', tile => {
     expect(enterTiles(EMPTY_DRAFT, tile, { kind: 'call', callType: 'chi' })).toBeNull();
   });
 
@@ -164,9 +164,9 @@ describe('a call mode', () => {
 });
 
 it('rebuilds a selected meld from the tapped tile', () => {
-  expect(formatDraft(enterTiles(parseDraft('chi:123m'), '4s', selectSlot('melds', 0)).draft)).toBe(
-    'chi:456s',
-  );
+  expect(
+    formatDraft(enterTiles(parseDraft('chi:123m'), '4s', createSelection('melds', 0)).draft),
+  ).toBe('chi:456s');
 });
 
 describe('Remove', () => {

@@ -38,7 +38,7 @@ it.each([
   );
 });
 
-it('corrects an uncertain tile before it blames a rule setting', () => {
+it('prefers the correction of an uncertain tile to a rule problem', () => {
   const draft = createDraftFromScan(parseScan('555m ?5m 78m 345p 22s 67s +8s'), DEFAULT_RULES);
 
   expect(getDraftGuidance(draft).kind).toBe('corrections');

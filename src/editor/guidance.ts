@@ -102,7 +102,11 @@ export function isRuleProblem({ id }: HandProblem): boolean {
 }
 
 /** In order of likelihood: an uncertain tile, a rule setting, a kan, any other misread tile. */
-function findRepair(draft: Draft, problem: HandProblem, rules: RuleSettings): Guidance | null {
+function findEditSuggestion(
+  draft: Draft,
+  problem: HandProblem,
+  rules: RuleSettings,
+): Guidance | null {
   const corrections = draft.source === 'camera' ? suggestCorrections(draft, rules) : [];
   if (corrections.some(({ scannedTile }) => isUncertainTile(scannedTile))) {
     return { kind: 'corrections', corrections };
@@ -125,9 +129,10 @@ function getProblemGuidance(
   if (problem.id === 'missingTiles' && draft.source === 'manual') {
     return null;
   }
-  const repair = problem.id === 'missingWinTile' ? null : findRepair(draft, problem, rules);
+  const suggestion =
+    problem.id === 'missingWinTile' ? null : findEditSuggestion(draft, problem, rules);
   const lacksOnlyWinTile = problem.id === 'missingTiles' && hasWaitingSize(draft);
-  return repair ?? (lacksOnlyWinTile ? null : { kind: 'problem', problem });
+  return suggestion ?? (lacksOnlyWinTile ? null : { kind: 'problem', problem });
 }
 
 /** Returns the corrections that the editor suggests while no slot is selected. */

@@ -21,7 +21,7 @@ it.each([
   expect(formatOffers(notation)).toEqual(expected);
 });
 
-it('omits four equal tiles that the hand needs as a triplet and a run', () => {
+it('omits four equal tiles that the hand needs as a triplet and a sequence', () => {
   expect(formatOffers('111123m 9999p 22s 67s +8s')).toEqual(['9999p']);
 });
 

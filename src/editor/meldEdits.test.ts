@@ -17,7 +17,7 @@ describe('listMarkableMelds', () => {
     ]);
   });
 
-  it('omits runs that would break a complete hand', () => {
+  it('omits sequences that would break a complete hand', () => {
     expect(formatMarkableMelds('123456m pon:EEE 22s 67s +8s')).toEqual(['chi:123m', 'chi:456m']);
   });
 

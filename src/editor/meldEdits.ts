@@ -22,7 +22,7 @@ export function listCallTypes({ players }: RuleSettings): CallType[] {
   return CALL_TYPES.filter(type => type !== 'chi' || players === 4);
 }
 
-/** Returns the meld whose lowest tile is `tile`, or null if no run starts at `tile`. */
+/** Returns the meld whose lowest tile is `tile`, or null if no sequence starts at `tile`. */
 export function createMeld(type: MeldType, tile: Tile, rules: RuleSettings): Meld | null {
   const { ordinal } = TILE_INFO[tile.code];
   const codes =
@@ -91,7 +91,7 @@ export function extendToKan(draft: Draft, type: KanType, fourthTile: Tile): Draf
 }
 
 /**
- * Adds a new meld from `tile`. When the hand has no room or the tile set has no copies for a new
+ * Adds a new meld from `tile`. When the hand is full or the tile set has no copies for a new
  * one, it uses the tiles that the hand already holds. Null if neither is possible.
  */
 export function addCall(
@@ -104,9 +104,9 @@ export function addCall(
   if (!meld) {
     return null;
   }
-  const hasRoom = getHandSize(draft) + 3 <= HAND_SIZE;
+  const hasCapacity = getHandSize(draft) + 3 <= HAND_SIZE;
   const candidates = [
-    hasRoom ? { ...draft, melds: [...draft.melds, meld] } : null,
+    hasCapacity ? { ...draft, melds: [...draft.melds, meld] } : null,
     markMeld(draft, meld),
   ];
   if (type === 'kan_open' || type === 'kan_closed') {

@@ -25,7 +25,7 @@ it('marks every uncertain tile of a complete hand', () => {
   });
 });
 
-it('marks the leftover tiles when no correction exists', () => {
+it('marks the unmatched tiles when no correction exists', () => {
   expect(getWarningsByIndex('123m 567m 345p 22s ES +W')).toEqual({
     11: 'invalid',
     12: 'invalid',

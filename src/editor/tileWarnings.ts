@@ -16,12 +16,12 @@ export function listTileWarnings(
   rules: RuleSettings,
 ): TileWarning[] {
   const tiles = listHandTiles(draft);
-  const suspectIndexes = listSuggestedCorrections(draft, problems, rules).map(({ slot }) =>
+  const correctionIndexes = listSuggestedCorrections(draft, problems, rules).map(({ slot }) =>
     slot.area === 'winTile' ? tiles.length - 1 : slot.index,
   );
-  if (suspectIndexes.length > 0) {
+  if (correctionIndexes.length > 0) {
     return tiles.map((_, tileIndex) =>
-      suspectIndexes.includes(tileIndex) ? 'uncertain' : undefined,
+      correctionIndexes.includes(tileIndex) ? 'uncertain' : undefined,
     );
   }
   const invalidIndexes = problems.flatMap(problem => problem.tileIdx);

@@ -7,7 +7,7 @@ it.each([
   ['an East triplet', 'EEE 567m 345p 22s 67s +8s', true, false],
   ['a South triplet', 'SSS 567m 345p 22s 67s +8s', true, true],
   ['a West triplet', 'WWW 567m 345p 22s 67s +8s', false, true],
-  ['a North pair that can spoil pinfu', '123m 567m 345p NN 67s +8s', false, true],
+  ['a North pair that can block pinfu', '123m 567m 345p NN 67s +8s', false, true],
   ['a North pair whose fu are lost in rounding', '222m 567m 345p NN 67s +8s', false, false],
   ['a yakuman', '19m 19p 19s ESWN Wh G R +R', false, false],
 ])(

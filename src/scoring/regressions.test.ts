@@ -10,7 +10,7 @@ describe('faults known from other scorers', () => {
     );
   });
 
-  it('does not let dora or a red five stand in for a yaku', () => {
+  it('does not count dora or a red five as a yaku', () => {
     const result = scoreNotation('13m 234p 340678s SS +2m', { seatWind: 'W', dora: '1m' });
 
     expect(result).toMatchObject({ valid: false, uncountedDoraHan: 2 });

@@ -6,7 +6,7 @@ import type { Tile } from '../../../src/scoring/types';
 import { describeError } from '../describeError';
 import type { VisionAdapter } from '../vision/visionAdapter';
 import type { PhotoLabel } from './labels';
-import { compareTiles, type PhotoResult } from './metrics';
+import { compareReading, type PhotoResult } from './metrics';
 
 /** Compresses the file as the phone does before an upload. */
 function loadPhoto(filePath: string): Promise<Buffer> {
@@ -37,5 +37,5 @@ export async function evaluatePhoto(
     errorMessage = describeError(error);
   }
   const latencyMs = Math.round(performance.now() - startTime);
-  return { file: label.file, latencyMs, errorMessage, ...compareTiles(label.tiles, tiles) };
+  return { file: label.file, latencyMs, errorMessage, ...compareReading(label.tiles, tiles) };
 }

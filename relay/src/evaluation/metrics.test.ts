@@ -1,8 +1,8 @@
 import { parseTiles } from '../../../src/scoring/notation';
-import { compareTiles, formatPhotoResult, formatSummary } from './metrics';
+import { compareReading, formatPhotoResult, formatSummary } from './metrics';
 
 function createResult(expected, actual, overrides = {}) {
-  const comparison = compareTiles(parseTiles(expected), parseTiles(actual));
+  const comparison = compareReading(parseTiles(expected), parseTiles(actual));
   return { file: 'hand.jpg', latencyMs: 900, errorMessage: null, ...comparison, ...overrides };
 }
 
@@ -23,7 +23,7 @@ describe('formatSummary', () => {
     expect(formatSummary([createResult('1234m', '1235m')])).toContain('accuracy: 75.0% (3 of 4)');
   });
 
-  it('counts an invented tile as an error', () => {
+  it('counts an extra tile as an error', () => {
     expect(formatSummary([createResult('123m', '123m E')])).toContain('accuracy: 75.0% (3 of 4)');
   });
 

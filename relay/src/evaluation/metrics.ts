@@ -14,7 +14,7 @@ export interface PhotoResult extends TileComparison {
 }
 
 /** Compares as multisets, in which a red five differs from a plain five. */
-export function compareTiles(expected: Tile[], actual: Tile[]): TileComparison {
+export function compareReading(expected: Tile[], actual: Tile[]): TileComparison {
   const extraCodes = actual.map(formatTile);
   const missedCodes: string[] = [];
   for (const code of expected.map(formatTile)) {
@@ -54,7 +54,9 @@ function formatLatency(results: PhotoResult[]): string {
   if (results.length === 0) {
     return 'no successful calls';
   }
-  const latenciesMs = results.map(result => result.latencyMs).sort((a, b) => a - b);
+  const latenciesMs = results
+    .map(result => result.latencyMs)
+    .sort((first, second) => first - second);
   const medianMs = latenciesMs[Math.ceil(latenciesMs.length / 2) - 1];
   return `median ${medianMs} ms, maximum ${latenciesMs.at(-1)} ms`;
 }

@@ -12,7 +12,7 @@ export async function registerQuotaRoutes(
     return { quota: await quotaRepository.getQuota(parseDevice(request)) };
   });
 
-  // Rate-limited because each invented device id adds a row.
+  // Rate-limited because each new device id adds a row.
   server.post(
     RELAY_PATHS.bonus,
     { config: { rateLimit: {} } },

@@ -4,7 +4,7 @@ import { RelayError } from '../RelayError';
 
 type ScanLimits = Pick<RelayConfiguration, 'MAX_CONCURRENT_SCANS' | 'MAX_VISION_CALLS_PER_DAY'>;
 
-/** Bounds one process's memory and vision cost. The quota cannot: device ids can be invented. */
+/** Bounds one process's memory and vision cost. The quota cannot: device ids are unverified. */
 export interface ScanLimiter {
   /** Returns the function that releases the slot. Throws when the device or the relay is busy. */
   acquireSlot(deviceId: string): () => void;

@@ -23,7 +23,7 @@ describe('the reason', () => {
 describe('near yaku', () => {
   it.each([
     [
-      'a value pair spoils pinfu',
+      'a value pair blocks pinfu',
       '123m 456p 789s 23s RR +4s',
       { id: 'pinfu', cause: 'pinfuPair', code: 'R', tileIdx: [11, 12], points: 1000 },
     ],

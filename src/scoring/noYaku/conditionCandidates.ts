@@ -3,8 +3,8 @@ import { isCalledMeld } from '../melds';
 import type { Decomposition } from '../resultTypes';
 import { listHandTiles } from '../tiles';
 import type { ScoringInput } from '../types';
+import { YAKU_HAN } from '../yaku/yakuHan';
 import { YAKU_IDS, type YakuId } from '../yaku/yakuIds';
-import { YAKU_HAN } from '../yaku/yakuList';
 import type { Candidate } from './candidate';
 
 // Candidates that keep the tiles and change how the hand was played or which rules apply.

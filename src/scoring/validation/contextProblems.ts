@@ -39,35 +39,35 @@ export function findContextProblems(
   const hasRiichi = context.riichi !== 'none';
   const problems: ContextProblem[] = [];
 
-  function reportIf(isViolated: boolean, id: ContextProblemId): void {
+  function reportProblemIf(isViolated: boolean, id: ContextProblemId): void {
     if (isViolated) {
       problems.push({ id, requirement: REQUIREMENTS[id] });
     }
   }
 
-  reportIf(context.isDealer !== (seatWind === 'E'), 'dealerSeatMismatch');
-  reportIf(seatWind === 'N' && rules.players === 3, 'northSeatWithThreePlayers');
-  reportIf(hasRiichi && isOpenHand(hand), 'riichiWithOpenHand');
+  reportProblemIf(context.isDealer !== (seatWind === 'E'), 'dealerSeatMismatch');
+  reportProblemIf(seatWind === 'N' && rules.players === 3, 'northSeatWithThreePlayers');
+  reportProblemIf(hasRiichi && isOpenHand(hand), 'riichiWithOpenHand');
   if (ippatsu) {
-    reportIf(!hasRiichi, 'ippatsuWithoutRiichi');
-    reportIf(rinshan, 'ippatsuWithRinshan');
+    reportProblemIf(!hasRiichi, 'ippatsuWithoutRiichi');
+    reportProblemIf(rinshan, 'ippatsuWithRinshan');
   }
   if (rinshan) {
-    reportIf(winType === 'ron', 'rinshanWithRon');
-    reportIf(!hand.melds.some(isKan) && hand.northCount === 0, 'rinshanWithoutKan');
-    reportIf(haitei, 'haiteiWithRinshan');
+    reportProblemIf(winType === 'ron', 'rinshanWithRon');
+    reportProblemIf(!hand.melds.some(isKan) && hand.northCount === 0, 'rinshanWithoutKan');
+    reportProblemIf(haitei, 'haiteiWithRinshan');
   }
   if (chankan) {
-    reportIf(winType === 'tsumo', 'chankanWithTsumo');
-    reportIf(hasOtherWinTileCopy(hand, context), 'chankanWithVisibleCopy');
-    reportIf(haitei, 'haiteiWithChankan');
+    reportProblemIf(winType === 'tsumo', 'chankanWithTsumo');
+    reportProblemIf(hasOtherWinTileCopy(hand, context), 'chankanWithVisibleCopy');
+    reportProblemIf(haitei, 'haiteiWithChankan');
   }
   if (firstDraw) {
-    reportIf(winType === 'ron', 'firstDrawWithRon');
-    reportIf(hand.melds.length > 0, 'firstDrawWithMeld');
-    reportIf(hasRiichi, 'firstDrawWithRiichi');
-    reportIf(hand.northCount > 0, 'firstDrawWithNorth');
-    reportIf(haitei, 'firstDrawWithHaitei');
+    reportProblemIf(winType === 'ron', 'firstDrawWithRon');
+    reportProblemIf(hand.melds.length > 0, 'firstDrawWithMeld');
+    reportProblemIf(hasRiichi, 'firstDrawWithRiichi');
+    reportProblemIf(hand.northCount > 0, 'firstDrawWithNorth');
+    reportProblemIf(haitei, 'firstDrawWithHaitei');
   }
   return problems;
 }

@@ -99,7 +99,7 @@ describe('winning shape', () => {
     ['a broken sequence that touches a complete one', '124m 567m 345p 22s 67s +8s', [0, 1, 2]],
     ['six pairs', '1144m 2277p 3399s E +S', [12, 13]],
     ['twelve orphans and a pair', '119m 19p 19s E S W N Wh 5p +R', [12]],
-  ])('marks the leftover tiles of %s', (_description, notation, tileIdx) => {
+  ])('marks the unmatched tiles of %s', (_description, notation, tileIdx) => {
     expect(findProblems(notation)).toMatchObject([{ id: 'noWinningShape', tileIdx }]);
   });
 });

@@ -2,9 +2,9 @@ import { isWellFormedMeld, listMeldTileIndexes } from '../melds';
 import { createTileTable, type TileTable } from '../tileTable';
 import type { Hand, Indicators, PartialHand, RuleSettings } from '../types';
 import { HAND_SIZE, hasWinningShape } from '../winShapes';
-import { findLeftoverTiles } from './leftoverTiles';
 import type { HandProblem, HandProblemDetail, ProblemLocation } from './problemTypes';
 import { findTileProblems } from './tileProblems';
+import { findUnmatchedTiles } from './unmatchedTiles';
 
 export const MAX_INDICATOR_COUNT = 5;
 
@@ -84,7 +84,7 @@ export function findCompositionProblems(
 }
 
 export function createShapeProblem(hand: Hand): HandProblem {
-  return createProblem({ id: 'noWinningShape' }, { tileIdx: findLeftoverTiles(hand) });
+  return createProblem({ id: 'noWinningShape' }, { tileIdx: findUnmatchedTiles(hand) });
 }
 
 /**

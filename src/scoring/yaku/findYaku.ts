@@ -9,7 +9,7 @@ import { awardSuitYaku } from './suitYaku';
 import { awardTerminalYaku } from './terminalYaku';
 import { awardTripletYaku } from './tripletYaku';
 import { YAKUMAN_HAN, type AwardYaku } from './yakuDefinition';
-import { YAKU_HAN } from './yakuList';
+import { YAKU_HAN } from './yakuHan';
 
 /** Returns the yakuman of one decomposition if it has any, otherwise its ordinary yaku. */
 export function findYaku(

@@ -13,7 +13,7 @@ export async function captureJpeg(
   viewSize: Size,
 ): Promise<ArrayBuffer> {
   const nativeObjects: NativeObject[] = [];
-  function trackObject<T extends NativeObject>(nativeObject: T): T {
+  function trackObject<Tracked extends NativeObject>(nativeObject: Tracked): Tracked {
     nativeObjects.push(nativeObject);
     return nativeObject;
   }

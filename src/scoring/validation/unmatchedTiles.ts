@@ -18,28 +18,28 @@ function calculateSpread(ordinals: number[]): number {
     .reduce((sum, ordinal, index) => sum + calculateDistance(ordinals[index], ordinal), 0);
 }
 
-/** Of equally many leftovers, those that are closest together are most likely the broken set. */
-function compareLeftovers(first: number[], second: number[]): number {
+/** Of two remainders of equal length, the one with less spread is more likely an incomplete set. */
+function compareRemainders(first: number[], second: number[]): number {
   return first.length - second.length || calculateSpread(first) - calculateSpread(second);
 }
 
 /** Returns each list of at most `maxCount` ordinals that remains after removing sets and a pair. */
-function searchLeftovers(counts: TileCounts, hasPair: boolean, maxCount: number): number[][] {
+function searchRemainders(counts: TileCounts, hasPair: boolean, maxCount: number): number[][] {
   const ordinal = counts.findIndex(count => count > 0);
   if (ordinal === -1) {
     return [[]];
   }
   const { triplet, sequence, pair } = PATTERNS_BY_ORDINAL[ordinal];
   const patterns = hasPair ? [triplet, sequence] : [triplet, sequence, pair];
-  const listsWithoutTile = patterns.flatMap(pattern => {
+  const remaindersAfterSet = patterns.flatMap(pattern => {
     const remainingCounts = pattern && removeTiles(counts, pattern.ordinals);
     return remainingCounts && Math.min(...remainingCounts) >= 0
-      ? searchLeftovers(remainingCounts, hasPair || pattern === pair, maxCount)
+      ? searchRemainders(remainingCounts, hasPair || pattern === pair, maxCount)
       : [];
   });
-  const remainderLists =
-    maxCount > 0 ? searchLeftovers(removeTiles(counts, [ordinal]), hasPair, maxCount - 1) : [];
-  return [...listsWithoutTile, ...remainderLists.map(ordinals => [ordinal, ...ordinals])];
+  const remaindersAfterTile =
+    maxCount > 0 ? searchRemainders(removeTiles(counts, [ordinal]), hasPair, maxCount - 1) : [];
+  return [...remaindersAfterSet, ...remaindersAfterTile.map(ordinals => [ordinal, ...ordinals])];
 }
 
 function removeTiles(counts: TileCounts, ordinals: readonly number[]): TileCounts {
@@ -54,33 +54,33 @@ function expandCounts(counts: TileCounts): number[] {
   return counts.flatMap((count, ordinal) => new Array<number>(count).fill(ordinal));
 }
 
-function findStandardLeftovers(counts: TileCounts, maxCount: number = 0): number[][] {
-  const leftoverLists = searchLeftovers(counts, false, maxCount);
-  return leftoverLists.length > 0 ? leftoverLists : findStandardLeftovers(counts, maxCount + 1);
+function findStandardRemainders(counts: TileCounts, maxCount: number = 0): number[][] {
+  const remainders = searchRemainders(counts, false, maxCount);
+  return remainders.length > 0 ? remainders : findStandardRemainders(counts, maxCount + 1);
 }
 
-function findSevenPairsLeftovers(counts: TileCounts): number[] {
+function findSevenPairsRemainder(counts: TileCounts): number[] {
   return expandCounts(counts.map(count => (count >= 2 ? count - 2 : count)));
 }
 
-function findOrphansLeftovers(counts: TileCounts): number[] {
+function findOrphansRemainder(counts: TileCounts): number[] {
   const orphans = ORPHAN_ORDINALS.filter(ordinal => counts[ordinal] > 0);
   const pairedOrphans = orphans.filter(ordinal => counts[ordinal] > 1).slice(0, 1);
   return expandCounts(removeTiles(counts, [...orphans, ...pairedOrphans]));
 }
 
 /** Returns the indexes of the fewest tiles that fit none of the sets of one winning shape. */
-export function findLeftoverTiles(hand: Hand): number[] {
+export function findUnmatchedTiles(hand: Hand): number[] {
   const looseTiles = [...hand.concealed, hand.winTile];
   const counts = countTiles(looseTiles);
-  const candidates = findStandardLeftovers(counts);
+  const candidates = findStandardRemainders(counts);
   if (hand.melds.length === 0) {
-    candidates.push(findSevenPairsLeftovers(counts), findOrphansLeftovers(counts));
+    candidates.push(findSevenPairsRemainder(counts), findOrphansRemainder(counts));
   }
   const winTileIndex = listHandTiles(hand).length - 1;
   const unmarkedOrdinals: (number | null)[] = looseTiles.map(tile => TILE_INFO[tile.code].ordinal);
-  const [leftoverOrdinals] = candidates.sort(compareLeftovers);
-  return leftoverOrdinals
+  const [unmatchedOrdinals] = candidates.sort(compareRemainders);
+  return unmatchedOrdinals
     .map(ordinal => {
       const index = unmarkedOrdinals.lastIndexOf(ordinal);
       unmarkedOrdinals[index] = null;
