@@ -1,14 +1,13 @@
 import { expect, test } from '@playwright/test';
 
+import { FULLY_VISIBLE, RIICHI_HAND, SMALL_PHONE_VIEWPORT } from './support/constants';
 import { enterHand, getHandTile, getNextButton, getPalette, pickTiles } from './support/editor';
 import { openApp } from './support/openApp';
 import { answerQuestions } from './support/questions';
 import { chooseScenario, scanHand } from './support/scan';
 import { startTapCounter } from './support/tapCounter';
 
-const RIICHI_HAND = '123m 567m 345p 22s 67s +8s';
 const FOUR_KAN_HAND = 'E kan_open:1111m kan_closed:0555p kan_open:9999s kan_open:RRRR +E';
-const FULLY_VISIBLE = { ratio: 0.99 };
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -42,7 +41,7 @@ test.describe('Pick tiles', () => {
   });
 
   test('scrolls to the active dora slot on a small phone', async ({ page }) => {
-    await page.setViewportSize({ width: 360, height: 640 });
+    await page.setViewportSize(SMALL_PHONE_VIEWPORT);
 
     await enterHand(page, FOUR_KAN_HAND);
 
@@ -51,7 +50,7 @@ test.describe('Pick tiles', () => {
 
   for (const viewport of [
     { width: 390, height: 844 },
-    { width: 360, height: 640 },
+    SMALL_PHONE_VIEWPORT,
     { width: 844, height: 390 },
   ]) {
     test.describe(`at ${viewport.width}x${viewport.height}`, () => {

@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { RIICHI_HAND } from './support/constants';
 import { getNextButton, pickHand } from './support/editor';
 import {
   getDeleteButton,
@@ -102,7 +103,7 @@ test('tiles have no labels when the setting is off', async ({ page }) => {
 test.describe('after saving a picked hand worth 2,000', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page);
-    await pickHand(page, '123m 567m 345p 22s 67s +8s');
+    await pickHand(page, RIICHI_HAND);
     await answerQuestions(page, { winType: 'ron', hasRiichi: true });
     await saveScore(page);
   });

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import type { LessonId } from '../src/data/lessons';
+import { SMALL_PHONE_VIEWPORT } from './support/constants';
 import { openApp } from './support/openApp';
 
 const DORA_LESSON = { route: { name: 'Lesson', params: { lessonId: 'dora' } } } as const;
@@ -49,7 +50,7 @@ test('a swipe that starts on an answer does not select it', async ({ page }) => 
 });
 
 test('the feedback of an answer scrolls into view on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await openQuestion(page, 'rounds');
 
   await page.getByRole('radio', { name: 'East wind' }).click();

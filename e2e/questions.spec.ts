@@ -1,10 +1,9 @@
 import { expect, test } from '@playwright/test';
 
+import { FULLY_VISIBLE, RIICHI_HAND, SMALL_PHONE_VIEWPORT } from './support/constants';
 import { pickHand } from './support/editor';
 import { openApp } from './support/openApp';
 import { answerQuestions, chooseAnswer } from './support/questions';
-
-const RIICHI_HAND = '123m 567m 345p 22s 67s +8s';
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -44,22 +43,22 @@ test('scores the answered round and seat', async ({ page }) => {
 });
 
 test('scrolls the ura slot into view on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await pickHand(page, RIICHI_HAND, '3p');
   await chooseAnswer(page, 'How the hand was won', 'Drew the tile');
   await chooseAnswer(page, 'Dealer', 'No');
 
   await chooseAnswer(page, 'Riichi', 'Yes');
 
-  await expect(page.getByLabel('Add an ura dora indicator')).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByLabel('Add an ura dora indicator')).toBeInViewport(FULLY_VISIBLE);
 });
 
 test('scrolls the next unanswered question into view on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await pickHand(page, RIICHI_HAND, '3p');
   await chooseAnswer(page, 'How the hand was won', 'Drew the tile');
 
   await chooseAnswer(page, 'Dealer', 'No');
 
-  await expect(page.getByRole('radiogroup', { name: 'Riichi' })).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByRole('radiogroup', { name: 'Riichi' })).toBeInViewport(FULLY_VISIBLE);
 });

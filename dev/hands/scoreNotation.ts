@@ -28,9 +28,12 @@ export function createScoringInput(
   };
 }
 
-export function scoreNotation(notation: string, situation?: SituationOverrides): ScoreResult {
-  const { hand, context, rules } = createScoringInput(notation, situation);
+export function scoreInput({ hand, context, rules }: ScoringInput): ScoreResult {
   return scoreHand(hand, context, rules);
+}
+
+export function scoreNotation(notation: string, situation?: SituationOverrides): ScoreResult {
+  return scoreInput(createScoringInput(notation, situation));
 }
 
 export function scoreWin(notation: string, situation?: SituationOverrides): WinResult {

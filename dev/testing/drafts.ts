@@ -1,5 +1,7 @@
+import { createDraftFromScan } from '../../src/editor/createDraft';
 import { EMPTY_DRAFT, type Answers, type Draft } from '../../src/editor/draft';
 import type { RecognizedTile, TileZone } from '../../src/protocol/scan';
+import { DEFAULT_RULES } from '../../src/scoring/defaults';
 import { formatTile, parseHand, parseTiles } from '../../src/scoring/notation';
 import type { Tile } from '../../src/scoring/types';
 
@@ -54,4 +56,9 @@ export function parseScan(notation: string): RecognizedTile[] {
         createScannedTile(tile, ZONE_PREFIXES[token[0]] ?? 'hand', token.startsWith('?')),
       ),
     );
+}
+
+/** Returns the draft that the scan in `notation` gives under the default rules. */
+export function parseScannedDraft(notation: string): Draft {
+  return createDraftFromScan(parseScan(notation), DEFAULT_RULES);
 }

@@ -1,3 +1,4 @@
+import { formatPoints } from '../localization/formatPoints';
 import { LANGUAGES } from '../localization/languages';
 import { createContext, DEFAULT_RULES } from '../scoring/defaults';
 import { getDoraCode } from '../scoring/dora';
@@ -40,10 +41,6 @@ function calculateRonPoints(cell, isDealer = false) {
 
 function listAmounts({ payments }) {
   return payments.map(payment => payment.amount);
-}
-
-function formatPoints(points) {
-  return points.toLocaleString('en');
 }
 
 describe('LESSONS', () => {

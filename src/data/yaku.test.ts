@@ -1,4 +1,4 @@
-import { scoreHand } from '../scoring/scoreHand';
+import { listYakuIds, scoreInput } from '../../dev/hands/scoreNotation';
 import { listHandTiles } from '../scoring/tiles';
 import { YAKU_IDS } from '../scoring/yaku/yakuIds';
 import {
@@ -13,13 +13,8 @@ const FREQUENCIES = ['veryCommon', 'common', 'uncommon', 'rare', 'veryRare'];
 const INCOMPLETE_EXAMPLE_IDS = ['chiitoitsu', 'kokushi'];
 const COMPLETE_EXAMPLE_IDS = YAKU_IDS.filter(id => !INCOMPLETE_EXAMPLE_IDS.includes(id));
 
-function scoreExample({ hand, context, rules }) {
-  return scoreHand(hand, context, rules);
-}
-
-function listYakuIds(example) {
-  const result = scoreExample(example);
-  return result.valid ? result.yaku.map(yaku => yaku.id) : [];
+function listExampleYakuIds(example) {
+  return listYakuIds(scoreInput(example));
 }
 
 function formatTiles({ hand }, tileIndexes) {
@@ -62,7 +57,7 @@ describe('YAKU_GROUPS', () => {
 
 describe('getValidExample', () => {
   it.each(YAKU_IDS)('has the yaku %s', id => {
-    expect(listYakuIds(getValidExample(getYakuEntry(id)))).toContain(id);
+    expect(listExampleYakuIds(getValidExample(getYakuEntry(id)))).toContain(id);
   });
 
   it('marks the tiles that form the yaku', () => {
@@ -94,11 +89,11 @@ describe('getValidExample', () => {
 
 describe('getInvalidExample', () => {
   it.each(COMPLETE_EXAMPLE_IDS)('lacks the yaku %s', id => {
-    expect(listYakuIds(getInvalidExample(getYakuEntry(id)))).not.toContain(id);
+    expect(listExampleYakuIds(getInvalidExample(getYakuEntry(id)))).not.toContain(id);
   });
 
   it.each(INCOMPLETE_EXAMPLE_IDS)('has no winning shape for %s', id => {
-    expect(() => scoreExample(getInvalidExample(getYakuEntry(id)))).toThrow('noWinningShape');
+    expect(() => scoreInput(getInvalidExample(getYakuEntry(id)))).toThrow('noWinningShape');
   });
 
   it.each([
@@ -117,7 +112,7 @@ describe('getInvalidExample', () => {
     ['daisuushii', ['shousuushii']],
     ['suukantsu', ['toitoi', 'sankantsu']],
   ])('has the yaku that the reason of %s names instead', (id, expected) => {
-    expect(listYakuIds(getInvalidExample(getYakuEntry(id)))).toEqual(expected);
+    expect(listExampleYakuIds(getInvalidExample(getYakuEntry(id)))).toEqual(expected);
   });
 
   it('marks the tile that blocks the yaku', () => {
@@ -141,7 +136,7 @@ describe.each([
 ])('the groups of the %s example', (_name, getExample, ids) => {
   it.each(ids)("equal the engine's sets for %s", id => {
     const example = getExample(getYakuEntry(id));
-    const { sets } = scoreExample(example);
+    const { sets } = scoreInput(example);
 
     expect(formatGroups(example, example.groups)).toEqual(formatGroups(example, sets));
   });

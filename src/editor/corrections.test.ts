@@ -1,17 +1,13 @@
 import { generateMisreadScans } from '../../dev/hands/generateMisreadScans';
-import { parseScan } from '../../dev/testing/drafts';
+import { parseScannedDraft } from '../../dev/testing/drafts';
 import { DEFAULT_RULES } from '../scoring/defaults';
 import { formatTile } from '../scoring/notation';
 import { suggestCorrections } from './corrections';
-import { createDraftFromScan } from './createDraft';
 import { findDraftProblems } from './draft';
 import { putTile } from './tileEdits';
 
 function formatCorrections(notation) {
-  return suggestCorrections(
-    createDraftFromScan(parseScan(notation), DEFAULT_RULES),
-    DEFAULT_RULES,
-  ).map(
+  return suggestCorrections(parseScannedDraft(notation), DEFAULT_RULES).map(
     ({ scannedTile, suggestedTile }) => `${formatTile(scannedTile)}>${formatTile(suggestedTile)}`,
   );
 }

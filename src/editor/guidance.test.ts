@@ -1,6 +1,5 @@
-import { parseDraft, parseScan } from '../../dev/testing/drafts';
+import { parseDraft, parseScannedDraft } from '../../dev/testing/drafts';
 import { DEFAULT_RULES } from '../scoring/defaults';
-import { createDraftFromScan } from './createDraft';
 import { findDraftProblems } from './draft';
 import { AUTOMATIC_CURSOR } from './editorState';
 import { getGuidance } from './guidance';
@@ -33,13 +32,11 @@ it.each([
   ['1111m 567m 345p 22s 67s +8s', { kind: 'quadOffer' }],
   ['11m 567m 345p 22s 67s +8s', { kind: 'pairOffer' }],
 ])('guides the scan %s with %j', (notation, expected) => {
-  expect(getDraftGuidance(createDraftFromScan(parseScan(notation), DEFAULT_RULES))).toMatchObject(
-    expected,
-  );
+  expect(getDraftGuidance(parseScannedDraft(notation))).toMatchObject(expected);
 });
 
 it('prefers the correction of an uncertain tile to a rule problem', () => {
-  const draft = createDraftFromScan(parseScan('555m ?5m 78m 345p 22s 67s +8s'), DEFAULT_RULES);
+  const draft = parseScannedDraft('555m ?5m 78m 345p 22s 67s +8s');
 
   expect(getDraftGuidance(draft).kind).toBe('corrections');
 });

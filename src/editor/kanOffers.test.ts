@@ -1,14 +1,10 @@
-import { formatDraft, formatTiles, parseDraft, parseScan } from '../../dev/testing/drafts';
+import { formatDraft, formatTiles, parseDraft, parseScannedDraft } from '../../dev/testing/drafts';
 import { DEFAULT_RULES } from '../scoring/defaults';
 import { parseTiles } from '../scoring/notation';
-import { createDraftFromScan } from './createDraft';
 import { acceptKanOffer, findKanOffers } from './kanOffers';
 
 function formatOffers(notation) {
-  const { quads, pairs } = findKanOffers(
-    createDraftFromScan(parseScan(notation), DEFAULT_RULES),
-    DEFAULT_RULES,
-  );
+  const { quads, pairs } = findKanOffers(parseScannedDraft(notation), DEFAULT_RULES);
   return [...quads, ...pairs].map(formatTiles);
 }
 

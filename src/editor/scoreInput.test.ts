@@ -1,10 +1,10 @@
 import { generateHands } from '../../dev/hands/generateHands';
-import { parseDraft, parseScan } from '../../dev/testing/drafts';
+import { parseDraft, parseScannedDraft } from '../../dev/testing/drafts';
 import { createRules, DEFAULT_RULES } from '../scoring/defaults';
 import { parseHand } from '../scoring/notation';
 import { scoreHand } from '../scoring/scoreHand';
 import { dropImpossibleAnswers, setAnswers } from './answers';
-import { createDraftFromInput, createDraftFromScan } from './createDraft';
+import { createDraftFromInput } from './createDraft';
 import { getScoreInput } from './scoreInput';
 import { findRelevantWinds } from './windRelevance';
 
@@ -17,7 +17,7 @@ function summarizeScore({ hand, context, rules }) {
 }
 
 it('returns the hand without the confidences of the scan', () => {
-  const draft = setAnswers(createDraftFromScan(parseScan(HAND), DEFAULT_RULES), ANSWERS);
+  const draft = setAnswers(parseScannedDraft(HAND), ANSWERS);
 
   expect(getScoreInput(draft, DEFAULT_RULES).hand).toStrictEqual(parseHand(HAND));
 });

@@ -1,11 +1,10 @@
-import { parseScan } from '../../dev/testing/drafts';
+import { parseScannedDraft } from '../../dev/testing/drafts';
 import { DEFAULT_RULES } from '../scoring/defaults';
-import { createDraftFromScan } from './createDraft';
 import { findDraftProblems } from './draft';
 import { listTileWarnings } from './tileWarnings';
 
 function getWarningsByIndex(notation) {
-  const draft = createDraftFromScan(parseScan(notation), DEFAULT_RULES);
+  const draft = parseScannedDraft(notation);
   const warnings = listTileWarnings(draft, findDraftProblems(draft, DEFAULT_RULES), DEFAULT_RULES);
   return Object.fromEntries([...warnings.entries()].filter(([, warning]) => warning));
 }

@@ -1,12 +1,11 @@
+import { parseDraft } from '../../../dev/testing/drafts';
 import { createRules } from '../defaults';
-import { parseHand, parseTiles } from '../notation';
+import { parseTiles } from '../notation';
 import { findHandProblems } from './handProblems';
 
 /** `notation` may omit the winning tile. */
 function findProblems(notation, { dora = '', ura = '', northCount = 0, ...rules } = {}) {
-  const hand = notation.includes('+')
-    ? parseHand(notation, northCount)
-    : { ...parseHand(`${notation} +E`, northCount), winTile: null };
+  const hand = { ...parseDraft(notation), northCount };
   const indicators = { doraIndicators: parseTiles(dora), uraIndicators: parseTiles(ura) };
   return findHandProblems(hand, indicators, createRules(rules));
 }

@@ -86,9 +86,11 @@ const ABSENT_CASES = [
   ['chiihou', 'the dealer', PLAIN, { ...TSUMO, firstDraw: true, seatWind: 'E' }],
 ];
 
-it('has a present and an absent case for every yaku', () => {
-  expect(PRESENT_CASES.map(([id]) => id)).toEqual(YAKU_IDS);
-  expect(ABSENT_CASES.map(([id]) => id)).toEqual(YAKU_IDS);
+it.each([
+  ['a present', PRESENT_CASES],
+  ['an absent', ABSENT_CASES],
+])('has %s case for every yaku', (_kind, cases) => {
+  expect(cases.map(([id]) => id)).toEqual(YAKU_IDS);
 });
 
 it.each(PRESENT_CASES)('awards %s at %i han for %s', (id, han, notation, situation) => {
