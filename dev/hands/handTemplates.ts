@@ -4,7 +4,7 @@ import type { TileCode } from '../../src/scoring/types';
 import type { Random } from './random';
 
 /** The codes of a complete hand, grouped by set. It may need more than four copies of a tile. */
-export type HandTemplate = TileCode[][];
+type HandTemplate = TileCode[][];
 
 const ORPHAN_CODES = TILE_CODES.filter(code => TILE_INFO[code].category !== 'simple');
 const PAIRS = TILE_CODES.map(code => [code, code]);

@@ -3,7 +3,7 @@ import { formatTile } from '../../src/scoring/notation';
 import { compareTiles, DRAGONS, isHonorCode, WINDS } from '../../src/scoring/tiles';
 import type { Meld, ScoringInput, Tile } from '../../src/scoring/types';
 
-export type HuleArguments = Parameters<typeof Majiang.Util.hule>;
+type HuleArguments = Parameters<typeof Majiang.Util.hule>;
 
 const HONORS = [...WINDS, ...DRAGONS];
 const FROM_LEFT_PLAYER = '-';

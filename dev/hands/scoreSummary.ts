@@ -7,7 +7,7 @@ import type { YakuId } from '../../src/scoring/yaku/yakuIds';
 import { createHuleArguments } from './majiangInput';
 
 /** The fields that both engines report. */
-export interface ScoreSummary {
+interface ScoreSummary {
   /** Sorted entries of the form `id:han`. */
   yaku: string[];
   doraHan: number;

@@ -36,9 +36,9 @@ export interface HanFuCell {
 export type ScoreTableCell = HanFuCell | LimitRow;
 
 /** Selects the tab and the half of a cell. */
-export type ScoreTableWin = Pick<WinContext, 'isDealer' | 'winType'>;
+type ScoreTableWin = Pick<WinContext, 'isDealer' | 'winType'>;
 
-export type ImpossibleReason =
+type ImpossibleReason =
   /** 20 fu on ron: a closed hand adds 10 fu, and an open hand is raised to 30. */
   | 'ronMinimumFu'
   /** 1 han 20 fu on tsumo: only pinfu has 20 fu, and menzen tsumo adds a second han. */

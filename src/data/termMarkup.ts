@@ -2,7 +2,7 @@ import type { TermId } from './terms';
 
 const TERM_LINK_PATTERN = /\[([^[\]]+)\]\((\w+)\)/g;
 
-export interface TermMarkupSegment {
+interface TermMarkupSegment {
   text: string;
   termId?: TermId;
 }

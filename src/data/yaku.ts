@@ -8,7 +8,7 @@ import { createExample, scoreExample, type Example, type ExampleSource } from '.
 import { getEntryById } from './getEntryById';
 import yakuJson from './yaku.json';
 
-export type YakuFrequency = 'veryCommon' | 'common' | 'uncommon' | 'rare' | 'veryRare';
+type YakuFrequency = 'veryCommon' | 'common' | 'uncommon' | 'rare' | 'veryRare';
 
 interface YakuText {
   name: string;

@@ -53,7 +53,7 @@ export interface ScoredDora {
   tileIdx: number[];
 }
 
-export type FuSource =
+type FuSource =
   | { id: 'base' }
   /** The fixed 25 fu, which replace every other item. */
   | { id: 'sevenPairs' }

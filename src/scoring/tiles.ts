@@ -20,9 +20,9 @@ export function splitSuitedCode(code: `${Rank}${Suit}`): { rank: Rank; suit: Sui
   return { rank: Number(code[0]) as Rank, suit: code[1] as Suit };
 }
 
-export type TileCategory = 'simple' | 'terminal' | 'wind' | 'dragon';
+type TileCategory = 'simple' | 'terminal' | 'wind' | 'dragon';
 
-export interface TileInfo {
+interface TileInfo {
   /** The index of the code in `TILE_CODES`. */
   ordinal: number;
   category: TileCategory;
