@@ -31,7 +31,10 @@ export interface FacePath {
 
 const FACES: Record<string, Partial<Record<Ink, string>>> = tileFaces;
 
-/** Returns one SVG path per ink of `tile`, in `TILE_VIEW_BOX` coordinates. */
+/**
+ * Returns one SVG path per ink of `tile`, in `TILE_VIEW_BOX` coordinates. Every command is
+ * relative, so a preceding `M` command translates the whole path.
+ */
 export function getFacePaths(tile: Tile): FacePath[] {
   return Object.entries(FACES[formatTile(tile)]).map(([ink, d]) => ({
     d,

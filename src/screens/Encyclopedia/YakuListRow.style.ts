@@ -16,7 +16,6 @@ export default StyleSheet.create({
     backgroundColor: colors.card,
   },
   emblem: { width: 77, height: 52, alignItems: 'center', justifyContent: 'center' },
-  emblemTiles: { flexDirection: 'row', gap: 1 },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   // Stays right-aligned when large text wraps it onto its own line.

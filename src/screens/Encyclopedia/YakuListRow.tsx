@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import TileGraphic from '../../components/mahjong/TileView/TileGraphic';
+import { getGroupWidth } from '../../components/mahjong/TileGroup/tileGroupLayout';
+import TileStrip from '../../components/mahjong/TileStrip/TileStrip';
 import AppPressable from '../../components/ui/AppPressable/AppPressable';
 import AppText from '../../components/ui/AppText/AppText';
 import Gradient from '../../components/ui/Gradient/Gradient';
@@ -17,6 +18,15 @@ import { YAKU_EMBLEMS } from './yakuEmblems';
 import styles from './YakuListRow.style';
 
 const TILE_WIDTH = 21;
+
+function renderEmblemTiles(notation: string): ReactElement {
+  const tiles = parseTiles(notation);
+  return (
+    <View>
+      <TileStrip groups={[tiles]} width={getGroupWidth(tiles.length, TILE_WIDTH)} />
+    </View>
+  );
+}
 
 interface YakuListRowProps {
   entry: YakuEntry;
@@ -33,11 +43,7 @@ function YakuListRow({ entry, onOpen }: YakuListRowProps): ReactElement {
       <View style={styles.emblem} aria-hidden>
         <Gradient name="primary" borderRadius={radii.small} />
         {typeof emblem === 'string' ? (
-          <View style={styles.emblemTiles}>
-            {parseTiles(emblem).map((tile, index) => (
-              <TileGraphic key={index} {...tile} width={TILE_WIDTH} />
-            ))}
-          </View>
+          renderEmblemTiles(emblem)
         ) : (
           <Icon icon={emblem} size={28} color={colors.accent} />
         )}

@@ -1,10 +1,11 @@
 import { TILE_VIEW_BOX } from '../../../assets/tiles/tileArt';
+import tileLabels from '../../../assets/tiles/tileLabels.json';
 import { isHonorCode, splitSuitedCode } from '../../../scoring/tiles';
 import type { TileCode } from '../../../scoring/types';
-import { fontFamilies } from '../../../styles/typography';
 
-/** Without the weight, react-native-svg on iOS selects the lightest face of the Nunito family. */
-export const LABEL_FONT = { fontFamily: fontFamilies[900], fontWeight: '900' } as const;
+/** Relative SVG paths of each label in Nunito Black. The origin is the right end of the baseline. */
+const LABEL_PATHS: Record<string, string> = tileLabels;
+const UNITS_PER_EM = 1000;
 
 /** In dp. A small tile enlarges its label to this size and shrinks its face to make room. */
 const MIN_LABEL_SIZE = 8;
@@ -13,7 +14,7 @@ const SMALL_TILE_WIDTH = 30;
 const TINY_TILE_WIDTH = 20;
 
 /** A translation followed by a scale. */
-export interface FaceTransform {
+export interface PathTransform {
   x: number;
   y: number;
   scale: number;
@@ -21,13 +22,11 @@ export interface FaceTransform {
 
 /** All lengths are in the units of `TILE_VIEW_BOX`. */
 interface LabelLayout {
-  right: number;
-  baseline: number;
-  fontSize: number;
-  faceTransform: FaceTransform;
+  labelTransform: PathTransform;
+  faceTransform: PathTransform;
 }
 
-function getFaceTransform(tileWidth: number): FaceTransform {
+function getFaceTransform(tileWidth: number): PathTransform {
   if (tileWidth < TINY_TILE_WIDTH) {
     return { x: 4, y: 20, scale: 0.75 };
   }
@@ -40,13 +39,11 @@ function getFaceTransform(tileWidth: number): FaceTransform {
 export function calculateLabelLayout(tileWidth: number): LabelLayout {
   const fontSize = Math.max(DEFAULT_FONT_SIZE, (MIN_LABEL_SIZE * TILE_VIEW_BOX.width) / tileWidth);
   return {
-    right: 56.5,
-    baseline: 2.5 + 0.72 * fontSize,
-    fontSize,
+    labelTransform: { x: 56.5, y: 2.5 + 0.72 * fontSize, scale: fontSize / UNITS_PER_EM },
     faceTransform: getFaceTransform(tileWidth),
   };
 }
 
-export function getLabelText(code: TileCode): string {
-  return isHonorCode(code) ? code : String(splitSuitedCode(code).rank);
+export function getLabelPath(code: TileCode): string {
+  return LABEL_PATHS[isHonorCode(code) ? code : splitSuitedCode(code).rank];
 }
