@@ -14,6 +14,7 @@ import { useIsForeground } from '../hooks/useIsForeground';
 import { useQuotaRefresh } from '../hooks/useQuotaRefresh';
 import type { OrientationLock } from '../services/deviceServices';
 import { useServices } from '../services/ServicesContext';
+import { useHistoryStore } from '../store/StoresContext';
 import { colors } from '../styles/theme';
 import styles from './AppNavigator.style';
 import RootStack from './RootStack';
@@ -41,7 +42,13 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
   const [orientationLock, setOrientationLock] = useState<OrientationLock>('portrait');
   const isFullScreen = orientationLock !== 'portrait';
   const isForeground = useIsForeground();
+  const loadFirstHistoryPage = useHistoryStore(state => state.loadFirstPage);
   useQuotaRefresh();
+
+  // History then opens with its entries instead of a spinner.
+  useEffect(() => {
+    loadFirstHistoryPage();
+  }, [loadFirstHistoryPage]);
 
   // A scan can finish and leave Camera in the background, where the system does not rotate the app.
   useEffect(() => {

@@ -47,7 +47,7 @@ async function runRandomActions(seed) {
     services: { storage: createUnreliableStorage(storage, random) },
     showToast: value => (toast = value),
   });
-  const { loadNextPage, unloadHistory, saveDraft, deleteEntry, clearHistory } = store.getState();
+  const { loadNextPage, unloadLaterPages, saveDraft, deleteEntry, clearHistory } = store.getState();
 
   function deleteRandomEntry() {
     const entry = random.pickItem(store.getState().history?.entries ?? []);
@@ -64,7 +64,13 @@ async function runRandomActions(seed) {
       untouchedKeys.clear();
       clearHistory();
     }
-    random.pickItem([loadNextPage, unloadHistory, saveRandomDraft, deleteRandomEntry, pressUndo])();
+    random.pickItem([
+      loadNextPage,
+      unloadLaterPages,
+      saveRandomDraft,
+      deleteRandomEntry,
+      pressUndo,
+    ])();
     await delayRandomly(random);
   }
   do {

@@ -156,8 +156,21 @@ describe('loading', () => {
     expect(store.getState().history.entries).toEqual(entries);
   });
 
-  it('starts from the first page after unloading', async () => {
-    await Promise.all([actions.loadNextPage(), actions.unloadHistory(), actions.loadNextPage()]);
+  it('keeps only the first page after unloading', async () => {
+    await Promise.all([actions.loadNextPage(), actions.loadNextPage(), actions.unloadLaterPages()]);
+
+    expect(store.getState().history.entries).toHaveLength(20);
+  });
+
+  it('loads an unloaded page again', async () => {
+    await Promise.all([actions.loadNextPage(), actions.loadNextPage(), actions.unloadLaterPages()]);
+    await actions.loadNextPage();
+
+    expect(store.getState().history.entries).toEqual(entries.slice(0, 40));
+  });
+
+  it('loads the first page only once', async () => {
+    await Promise.all([actions.loadFirstPage(), actions.loadFirstPage()]);
 
     expect(store.getState().history.entries).toHaveLength(20);
   });

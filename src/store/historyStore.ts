@@ -12,6 +12,7 @@ import {
   EMPTY_HISTORY,
   excludeEntry,
   includeEntry,
+  trimToFirstPage,
   type LoadedHistory,
 } from './history/loadedHistory';
 import type { StoreDependencies } from './storeTypes';
@@ -23,15 +24,18 @@ export type SaveStatus = 'unsaved' | 'saving' | 'saved';
 
 /** `history` changes only after the storage has. Actions report a storage failure; none rejects. */
 export interface HistoryState {
-  /** Null until `loadNextPage` succeeds, and after `unloadHistory`. */
+  /** Null until the first page is loaded. */
   history: LoadedHistory | null;
   hasReadError: boolean;
   /** The entry created for each draft fingerprint since launch, so a retry writes the same key. */
   draftEntries: Partial<Record<string, HistoryEntry>>;
   /** By entry id. */
   saveStatuses: Partial<Record<string, SaveStatus>>;
+  /** Does nothing after an earlier read, whether it succeeded or failed. */
+  loadFirstPage(): Promise<void>;
   loadNextPage(): Promise<void>;
-  unloadHistory(): Promise<void>;
+  /** Releases every entry after the first page. */
+  unloadLaterPages(): Promise<void>;
   saveDraft(draft: ScoredDraft): Promise<void>;
   deleteEntry(entry: HistoryEntry): Promise<void>;
   clearHistory(): Promise<void>;
@@ -68,6 +72,12 @@ export function createHistoryStore({
       } catch (error) {
         console.warn('Could not read a page of history entries', error);
         set({ hasReadError: true });
+      }
+    }
+
+    async function readFirstPage(): Promise<void> {
+      if (!get().history && !get().hasReadError) {
+        await readNextPage();
       }
     }
 
@@ -146,8 +156,15 @@ export function createHistoryStore({
       hasReadError: false,
       draftEntries: {},
       saveStatuses: {},
+      loadFirstPage: () => enqueueTask(readFirstPage),
       loadNextPage: () => enqueueTask(readNextPage),
-      unloadHistory: () => enqueueTask(async () => set({ history: null, hasReadError: false })),
+      unloadLaterPages: () =>
+        enqueueTask(async () =>
+          set(({ history }) => ({
+            history: history && trimToFirstPage(history),
+            hasReadError: false,
+          })),
+        ),
       saveDraft,
       deleteEntry: entry => enqueueTask(() => removeEntry(entry)),
       clearHistory: () => enqueueTask(removeAllEntries),

@@ -1,9 +1,7 @@
 import type { KeyValueStorage } from '../../services/deviceServices';
 import { PERSISTED_KEYS } from '../persistedKeys';
 import { getEntryKey, parseEntry, serializeEntry, type HistoryEntry } from './historyEntry';
-import { EMPTY_HISTORY, sortKeysNewestFirst, type LoadedHistory } from './loadedHistory';
-
-const PAGE_SIZE = 20;
+import { EMPTY_HISTORY, PAGE_SIZE, sortKeysNewestFirst, type LoadedHistory } from './loadedHistory';
 
 /** Stores one entry per key. Each method rejects if the storage fails. */
 interface HistoryRepository {

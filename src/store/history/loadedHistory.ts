@@ -10,10 +10,20 @@ export interface LoadedHistory {
   unreadableCount: number;
 }
 
+export const PAGE_SIZE = 20;
+
 export const EMPTY_HISTORY: LoadedHistory = { entries: [], unloadedKeys: [], unreadableCount: 0 };
 
 export function sortKeysNewestFirst(keys: readonly string[]): string[] {
   return [...keys].sort().reverse();
+}
+
+export function trimToFirstPage(history: LoadedHistory): LoadedHistory {
+  return {
+    ...history,
+    entries: history.entries.slice(0, PAGE_SIZE),
+    unloadedKeys: history.entries.slice(PAGE_SIZE).map(getEntryKey).concat(history.unloadedKeys),
+  };
 }
 
 export function excludeEntry(history: LoadedHistory, entry: HistoryEntry): LoadedHistory {
