@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../../styles/theme';
+import AppList from '../AppList/AppList';
 import Button from '../Button/Button';
 import EmptyState from '../EmptyState/EmptyState';
 import Icon from '../Icon/Icon';
@@ -36,12 +37,8 @@ export default function SearchableList<Item>({
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<FlashListRef<Item>>(null);
   const [query, setQuery] = useState('');
-  // Null in the first render, so that the screen transition starts before the rows mount.
-  const deferredQuery = useDeferredValue<string | null>(query, null);
-  const items = useMemo(
-    () => (deferredQuery === null ? null : findItems(deferredQuery)),
-    [findItems, deferredQuery],
-  );
+  const deferredQuery = useDeferredValue(query);
+  const items = useMemo(() => findItems(deferredQuery), [findItems, deferredQuery]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -64,18 +61,16 @@ export default function SearchableList<Item>({
           onClear={clearQuery}
         />
       </View>
-      {items && items.length > 0 && (
-        <FlashList
+      {items.length > 0 && (
+        <AppList
           ref={listRef}
           data={items}
-          indicatorStyle="white"
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.listContent}
           {...listProps}
         />
       )}
-      {items?.length === 0 && (
+      {items.length === 0 && (
         <ScreenScrollView keyboardShouldPersistTaps="handled">
           <EmptyState
             illustration={<Icon icon={SearchX} size={56} color={colors.accent} />}

@@ -1,7 +1,8 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import type { Swipeable } from 'react-native-gesture-handler';
 
+import AppList from '../../../components/ui/AppList/AppList';
 import FadeIn from '../../../components/ui/FadeIn/FadeIn';
 import SectionHeading from '../../../components/ui/SectionHeading/SectionHeading';
 import type { HistoryEntry } from '../../../store/history/historyEntry';
@@ -14,12 +15,8 @@ import styles from './HistoryList.style';
 import ListFooter from './ListFooter';
 import { useEntryActions } from './useEntryActions';
 
-/** In dp. FlashList mounts twice this much off screen, which delays the visible tile faces. */
-const DRAW_DISTANCE = 200;
 /** The next page loads when this many viewport heights of entries remain. */
 const END_REACHED_THRESHOLD = 1.5;
-/** Anchoring the first visible entry would leave an entry restored above it out of view. */
-const CONTENT_POSITION = { disabled: true };
 
 interface HistoryListProps {
   entries: readonly HistoryEntry[];
@@ -50,7 +47,7 @@ function HistoryList({ entries }: HistoryListProps): ReactElement {
 
   return (
     <FadeIn style={styles.list}>
-      <FlashList
+      <AppList
         data={items}
         renderItem={renderItem}
         keyExtractor={item => item.key}
@@ -58,9 +55,6 @@ function HistoryList({ entries }: HistoryListProps): ReactElement {
         ListHeaderComponent={UnreadableNotice}
         ListFooterComponent={ListFooter}
         contentContainerStyle={styles.content}
-        drawDistance={DRAW_DISTANCE}
-        indicatorStyle="white"
-        maintainVisibleContentPosition={CONTENT_POSITION}
         onEndReachedThreshold={END_REACHED_THRESHOLD}
         onEndReached={loadNextPage}
         onScrollBeginDrag={() => openRowRef.current?.close()}
