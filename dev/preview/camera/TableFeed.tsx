@@ -1,20 +1,24 @@
-import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_PHOTO_SIDE_PIXELS, PHOTO_CONTENT_TYPE } from '../../../src/protocol/scan';
 import { useCameraLayout } from '../../../src/screens/Camera/useCameraLayout';
 import type { CameraFeedProps } from '../../fakes/createFakeCamera';
 import { listTableTiles, READINGS } from '../../fakes/readings';
 import { IS_VISION_REAL } from '../relayMode';
-import { drawTable } from './drawTable';
+import { drawTable, type TableScene } from './drawTable';
 import './TableFeed.css';
 
-const JPEG_QUALITY = 0.85;
 const PORTRAIT_NOTICE_OFFSET = 68;
 
-async function encodeJpeg(canvas: HTMLCanvasElement): Promise<ArrayBuffer> {
-  const response = await fetch(canvas.toDataURL(PHOTO_CONTENT_TYPE, JPEG_QUALITY));
-  return response.arrayBuffer();
+/** Like a phone's camera, the worker produces the JPEG off the app's thread. */
+async function capturePhoto(scene: TableScene): Promise<ArrayBuffer> {
+  const worker = new Worker(new URL('./photoWorker.ts', import.meta.url), { type: 'module' });
+  const photo = await new Promise<Blob>((resolve, reject) => {
+    worker.onmessage = ({ data }) => resolve(data);
+    worker.onerror = reject;
+    worker.postMessage(scene);
+  }).finally(() => worker.terminate());
+  return photo.arrayBuffer();
 }
 
 /** Shows the scenario's hand on a table. A capture is a real JPEG of that picture. */
@@ -23,23 +27,25 @@ export default function TableFeed({ ref, isTorchOn, scenario }: CameraFeedProps)
   const { top } = useSafeAreaInsets();
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const { width, height } = layout.previewSize;
-  const scale = MAX_PHOTO_SIDE_PIXELS / Math.max(width, height);
   const isReadingReal = scenario.relay === 'real' && IS_VISION_REAL;
   // The real relay's fake vision service always reports the `correct` hand.
   const readingId = scenario.relay === 'real' && !IS_VISION_REAL ? 'correct' : scenario.reading;
 
-  useLayoutEffect(() => {
-    drawTable(canvasRef.current!, listTableTiles(READINGS[readingId]), layout, isTorchOn);
-  }, [readingId, layout, isTorchOn]);
+  const scene = useMemo(
+    () => ({ tiles: listTableTiles(READINGS[readingId]), layout, isTorchOn }),
+    [readingId, layout, isTorchOn],
+  );
 
-  useImperativeHandle(ref, () => ({ capturePhoto: () => encodeJpeg(canvasRef.current!) }));
+  useLayoutEffect(() => drawTable(canvasRef.current!.getContext('2d')!, scene), [scene]);
+
+  useImperativeHandle(ref, () => ({ capturePhoto: () => capturePhoto(scene) }));
 
   return (
     <div className="table-feed">
       <canvas
         ref={canvasRef}
-        width={Math.round(width * scale)}
-        height={Math.round(height * scale)}
+        width={Math.round(width * devicePixelRatio)}
+        height={Math.round(height * devicePixelRatio)}
       />
       <p style={layout.isLandscape ? undefined : { top: top + PORTRAIT_NOTICE_OFFSET }}>
         {isReadingReal

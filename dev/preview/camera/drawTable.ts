@@ -16,6 +16,14 @@ const FELT_COLORS = { center: '#23794F', torchCenter: '#45B27C', edge: '#0F4029'
 const TILE_WIDTH_RATIO = 0.96;
 const WINNING_TILE_ANGLE = 0.07;
 
+type CanvasContext = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
+
+export interface TableScene {
+  tiles: TableTile[];
+  layout: CameraLayout;
+  isTorchOn: boolean;
+}
+
 interface TilePlacement {
   centerX: number;
   centerY: number;
@@ -23,11 +31,7 @@ interface TilePlacement {
   angle: number;
 }
 
-function drawFelt(
-  context: CanvasRenderingContext2D,
-  layout: CameraLayout,
-  isTorchOn: boolean,
-): void {
+function drawFelt(context: CanvasContext, layout: CameraLayout, isTorchOn: boolean): void {
   const { width, height } = layout.previewSize;
   const [x, y] = [width / 2, height / 2];
   const gradient = context.createRadialGradient(x, y, 0, x, y, Math.hypot(x, y));
@@ -38,7 +42,7 @@ function drawFelt(
 }
 
 function drawTile(
-  context: CanvasRenderingContext2D,
+  context: CanvasContext,
   { tile, isFaceDown }: TableTile,
   { centerX, centerY, width, angle }: TilePlacement,
 ): void {
@@ -75,15 +79,9 @@ function calculatePlacements(tiles: TableTile[], layout: CameraLayout): TilePlac
   });
 }
 
-/** Draws `tiles` on green felt, lined up with the guide, over the whole of `canvas`. */
-export function drawTable(
-  canvas: HTMLCanvasElement,
-  tiles: TableTile[],
-  layout: CameraLayout,
-  isTorchOn: boolean,
-): void {
-  const context = canvas.getContext('2d')!;
-  const scale = canvas.width / layout.previewSize.width;
+/** Draws `tiles` on green felt, lined up with the guide, over the whole canvas. */
+export function drawTable(context: CanvasContext, { tiles, layout, isTorchOn }: TableScene): void {
+  const scale = context.canvas.width / layout.previewSize.width;
   context.setTransform(scale, 0, 0, scale, 0, 0);
   drawFelt(context, layout, isTorchOn);
   calculatePlacements(tiles, layout).forEach((placement, index) =>
