@@ -1,58 +1,19 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
 
-import WinTileSheet from '../../components/mahjong/WinTileSheet/WinTileSheet';
-import Screen from '../../components/ui/Screen/Screen';
-import { findDraftProblems } from '../../editor/draft';
-import { getActiveSlot } from '../../editor/editorState';
-import { getGuidance } from '../../editor/guidance';
 import type { RouteProps } from '../../navigation/routes';
-import { useDraftStore, useSettingsStore } from '../../store/StoresContext';
-import DraftArea from './DraftArea';
-import styles from './Editor.style';
-import EditorHeader from './EditorHeader';
-import EntryPanel from './EntryPanel/EntryPanel';
-import GuidanceBar from './GuidanceBar/GuidanceBar';
-import { useEditorLayout } from './useEditorLayout';
+import { useDraftStore } from '../../store/StoresContext';
+import EditorView from './EditorView';
 
 /** Pick tiles, and Tile Review when the draft comes from a scan. */
 export default function Editor({ navigation }: RouteProps<'Editor'>): ReactElement {
-  const { hasTwoPanes, paneWidth } = useEditorLayout();
-  const rules = useSettingsStore(state => state.rules);
   const draft = useDraftStore(state => state.draft);
-  const cursor = useDraftStore(state => state.cursor);
-  const [isWinTileSheetVisible, setIsWinTileSheetVisible] = useState(false);
-  const openWinTileSheet = (): void => setIsWinTileSheetVisible(true);
+  const deferredDraft = useDeferredValue(draft);
+  // Below Questions, this screen renders after the answer is painted. A change of tiles is never
+  // deferred, because the guidance holds indexes into the store's current draft.
+  const isDeferrable =
+    !navigation.isFocused() &&
+    deferredDraft.concealed === draft.concealed &&
+    deferredDraft.melds === draft.melds;
 
-  const editorState = { draft, cursor };
-  const problems = findDraftProblems(draft, rules);
-
-  return (
-    <Screen isFullWidth={hasTwoPanes}>
-      <View style={[styles.panes, hasTwoPanes && styles.twoPanes]}>
-        <View style={[styles.handPane, { maxWidth: paneWidth }]}>
-          <EditorHeader />
-          <DraftArea
-            draft={draft}
-            activeSlot={getActiveSlot(editorState, rules)}
-            problems={problems}
-            onChooseWinTile={openWinTileSheet}
-          />
-          <GuidanceBar
-            guidance={getGuidance(editorState, problems, rules)}
-            onChooseWinTile={openWinTileSheet}
-          />
-        </View>
-        <EntryPanel
-          editorState={editorState}
-          problems={problems}
-          onNext={() => navigation.navigate('Questions')}
-        />
-      </View>
-      <WinTileSheet
-        isVisible={isWinTileSheetVisible}
-        onClose={() => setIsWinTileSheetVisible(false)}
-      />
-    </Screen>
-  );
+  return <EditorView draft={isDeferrable ? deferredDraft : draft} />;
 }

@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
 import type { Question } from '../../editor/scoreInput';
-import { useDraftEditing } from '../../hooks/useDraftEditing';
 import { isOpenHand } from '../../scoring/melds';
 import type { Tile } from '../../scoring/types';
+import { useDraftStore } from '../../store/StoresContext';
 import CallsCard from './CallsCard/CallsCard';
+import DealerCard from './DealerCard';
 import NorthCard from './NorthCard';
-import QuestionCard from './QuestionCard/QuestionCard';
 import styles from './QuestionList.style';
 import RiichiCard from './RiichiCard/RiichiCard';
 import SituationsCard from './SituationsCard/SituationsCard';
 import { useQuestionScrolling } from './useQuestionScrolling';
 import WindsCard from './WindsCard/WindsCard';
 import WinTypeCard from './WinTypeCard/WinTypeCard';
-import YesNoControl from './YesNoControl';
 
 const CARD_IDS = {
   winType: 'winType',
@@ -40,26 +38,17 @@ export default function QuestionList({
   requiredQuestions,
   unansweredQuestion,
 }: QuestionListProps): ReactElement {
-  const { t } = useTranslation();
-  const { draft, updateAnswers } = useDraftEditing();
+  const isHandOpen = useDraftStore(state => isOpenHand(state.draft));
   const { scrollViewProps, currentCardRef, requestScrollToEnd } =
     useQuestionScrolling(unansweredQuestion);
   const isRequired = (question: Question): boolean => requiredQuestions.includes(question);
 
   const cards = {
     winType: <WinTypeCard winTile={winTile} />,
-    dealer: (
-      <QuestionCard question={t('questions.dealer.question')} staggerIndex={1}>
-        <YesNoControl
-          label={t('questions.dealer.label')}
-          value={draft.answers.isDealer}
-          onChange={isDealer => updateAnswers({ isDealer })}
-        />
-      </QuestionCard>
-    ),
+    dealer: <DealerCard />,
     winds: <WindsCard needsRound={isRequired('roundWind')} needsSeat={isRequired('seatWind')} />,
     riichi: isRequired('hasRiichi') && <RiichiCard />,
-    calls: (isRequired('areCallsConfirmed') || isOpenHand(draft)) && (
+    calls: (isRequired('areCallsConfirmed') || isHandOpen) && (
       <CallsCard needsAnswer={isRequired('areCallsConfirmed')} />
     ),
     north: isRequired('northCount') && <NorthCard />,

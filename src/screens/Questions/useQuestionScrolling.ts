@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentProps, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type ComponentProps, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 import type ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
@@ -30,6 +30,10 @@ export function useQuestionScrolling(unansweredQuestion: Question | undefined): 
     }
   }, [unansweredQuestion, scrollIntoView]);
 
+  const requestScrollToEnd = useCallback(() => {
+    isScrollPendingRef.current = true;
+  }, []);
+
   return {
     scrollViewProps: {
       ref: scrollViewRef,
@@ -45,8 +49,6 @@ export function useQuestionScrolling(unansweredQuestion: Question | undefined): 
       },
     },
     currentCardRef,
-    requestScrollToEnd() {
-      isScrollPendingRef.current = true;
-    },
+    requestScrollToEnd,
   };
 }

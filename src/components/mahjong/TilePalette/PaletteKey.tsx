@@ -1,42 +1,25 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useLanguage } from '../../../localization/LanguageContext';
-import { getTileName } from '../../../localization/tileNames';
 import type { Tile } from '../../../scoring/types';
 import AppPressable from '../../ui/AppPressable/AppPressable';
-import TileView from '../TileView/TileView';
-import styles, { keyStateStyles } from './TilePalette.style';
+import KeyFace, { type KeyFaceProps } from './KeyFace';
+import styles from './TilePalette.style';
 
-/** A `muted` key is not a wait, but it can still be chosen. */
-export type PaletteKeyState = 'available' | 'wait' | 'muted' | 'disabled';
-
-interface PaletteKeyProps {
-  tile: Tile;
-  tileWidth: number;
-  state: PaletteKeyState;
+interface PaletteKeyProps extends KeyFaceProps {
+  /** The accessible name. */
+  label: string;
   onPress(tile: Tile): void;
 }
 
-function PaletteKey({ tile, tileWidth, state, onPress }: PaletteKeyProps): ReactElement {
-  const { t } = useTranslation();
-  const name = getTileName(tile, useLanguage());
-
+function PaletteKey({ tile, tileWidth, state, label, onPress }: PaletteKeyProps): ReactElement {
   return (
     <AppPressable
-      aria-label={state === 'wait' ? t('editor.palette.wait', { name }) : name}
+      aria-label={label}
       disabled={state === 'disabled'}
       style={styles.key}
       onPress={() => onPress(tile)}
     >
-      <View aria-hidden style={keyStateStyles[state]}>
-        <TileView
-          tile={tile}
-          width={tileWidth}
-          emphasis={state === 'wait' ? 'highlighted' : undefined}
-        />
-      </View>
+      <KeyFace tile={tile} tileWidth={tileWidth} state={state} />
     </AppPressable>
   );
 }

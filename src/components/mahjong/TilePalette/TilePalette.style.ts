@@ -4,13 +4,6 @@ import { colors, radii, sizes } from '../../../styles/theme';
 
 export const KEY_PADDING = 1.5;
 
-export const keyStateStyles = StyleSheet.create({
-  available: {},
-  wait: {},
-  muted: { opacity: 0.66 },
-  disabled: { opacity: 0.25 },
-});
-
 export default StyleSheet.create({
   palette: { alignSelf: 'center' },
   row: { flexDirection: 'row' },
@@ -21,6 +14,8 @@ export default StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: KEY_PADDING,
   },
+  mutedFace: { opacity: 0.66 },
+  disabledFace: { opacity: 0.25 },
   removeKey: { flex: 1, padding: KEY_PADDING },
   removeFace: {
     flex: 1,

@@ -22,8 +22,7 @@ import styles from './WinTileSheet.style';
 
 const TILE_WIDTH = 44;
 
-/** Asks which of the tiles outside the melds won the hand. */
-export default function WinTileSheet({ isVisible, onClose }: OverlayControlProps): ReactElement {
+function WinTileChoices({ onClose }: Pick<OverlayControlProps, 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const draft = useDraftStore(state => state.draft);
@@ -40,7 +39,7 @@ export default function WinTileSheet({ isVisible, onClose }: OverlayControlProps
   }
 
   return (
-    <Sheet isVisible={isVisible} onClose={onClose}>
+    <>
       <AppText role="heading" variant="title" isCentered>
         {t('editor.winTileSheet.title')}
       </AppText>
@@ -67,6 +66,15 @@ export default function WinTileSheet({ isVisible, onClose }: OverlayControlProps
         ))}
       </View>
       <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+    </>
+  );
+}
+
+/** Asks which of the tiles outside the melds won the hand. */
+export default function WinTileSheet({ isVisible, onClose }: OverlayControlProps): ReactElement {
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose}>
+      <WinTileChoices onClose={onClose} />
     </Sheet>
   );
 }

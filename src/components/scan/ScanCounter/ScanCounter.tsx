@@ -1,5 +1,5 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Trans } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -27,7 +27,7 @@ function selectCounterFormat(
 }
 
 /** Today's remaining scans. The daily scans are used before the bonus scans. */
-export default function ScanCounter({ style }: ScanCounterProps): ReactElement {
+function ScanCounter({ style }: ScanCounterProps): ReactElement {
   const dailyCount = useQuotaStore(({ quota }) =>
     countRemainingScans({ ...quota, bonusGranted: 0 }),
   );
@@ -47,3 +47,5 @@ export default function ScanCounter({ style }: ScanCounterProps): ReactElement {
     </View>
   );
 }
+
+export default memo(ScanCounter);

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -39,15 +39,20 @@ export default function AppPressable({
   const playHaptic = useHaptics();
   const isMotionReduced = useReducedMotion();
   const pressProgress = useAnimatedValue(0);
+  const [hasBeenPressed, setHasBeenPressed] = useState(false);
 
+  // Most controls are never pressed, so the animated nodes are created at the first press.
   const feedbackStyle = useMemo(() => {
+    if (!hasBeenPressed) {
+      return null;
+    }
     const interpolateTo = (pressedValue: number): Animated.AnimatedInterpolation<number> =>
       pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
     return {
       opacity: interpolateTo(PRESSED_OPACITY),
       transform: [{ scale: interpolateTo(isMotionReduced ? 1 : PRESSED_SCALE) }],
     };
-  }, [pressProgress, isMotionReduced]);
+  }, [hasBeenPressed, pressProgress, isMotionReduced]);
 
   return (
     <AnimatedPressable
@@ -56,7 +61,10 @@ export default function AppPressable({
         playHaptic(haptic);
         onPress();
       }}
-      onPressIn={() => Animated.spring(pressProgress, PRESS_IN_SPRING).start()}
+      onPressIn={() => {
+        setHasBeenPressed(true);
+        Animated.spring(pressProgress, PRESS_IN_SPRING).start();
+      }}
       onPressOut={() => Animated.spring(pressProgress, PRESS_OUT_SPRING).start()}
       style={[style, feedbackStyle]}
       {...pressableProps}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { colors, sizes } from '../../../styles/theme';
@@ -10,14 +10,12 @@ interface IconProps {
   color?: string;
 }
 
-export default function Icon({
-  icon: Glyph,
-  size = 22,
-  color = colors.text,
-}: IconProps): ReactElement {
+function Icon({ icon: Glyph, size = 22, color = colors.text }: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Glyph size={size} color={color} strokeWidth={sizes.iconStroke} />
     </View>
   );
 }
+
+export default memo(Icon);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export default function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
+function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -30,3 +30,5 @@ export default function ScreenHeader({ title, actions }: ScreenHeaderProps): Rea
     </View>
   );
 }
+
+export default memo(ScreenHeader);

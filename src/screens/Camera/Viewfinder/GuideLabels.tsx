@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
@@ -24,7 +24,7 @@ function getDiscardLabelPosition(layout: CameraLayout): ViewStyle {
   };
 }
 
-export default function GuideLabels({ layout }: { layout: CameraLayout }): ReactElement {
+function GuideLabels({ layout }: { layout: CameraLayout }): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -52,3 +52,5 @@ export default function GuideLabels({ layout }: { layout: CameraLayout }): React
     </>
   );
 }
+
+export default memo(GuideLabels);

@@ -16,6 +16,8 @@ import ControlBar from './ControlBar';
 import GuideOverlay from './GuideOverlay';
 import styles from './Viewfinder.style';
 
+const COUNTER_STYLE = [styles.scrim, styles.counter];
+
 interface ViewfinderProps {
   phase: ScanPhase;
   /** True while a full-screen ad hides the viewfinder. */
@@ -65,7 +67,7 @@ export default function Viewfinder({
         <GuideOverlay layout={layout} phase={phase} onCancel={onCancel} />
         <View style={[styles.header, { top, left }]}>
           <IconButton icon={X} label={t('common.close')} style={styles.scrim} onPress={onClose} />
-          <ScanCounter style={[styles.scrim, styles.counter]} />
+          <ScanCounter style={COUNTER_STYLE} />
         </View>
       </View>
       <ControlBar

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { PaletteKeyState } from '../../../components/mahjong/TilePalette/PaletteKey';
+import type { PaletteKeyState } from '../../../components/mahjong/TilePalette/KeyFace';
 import TilePalette from '../../../components/mahjong/TilePalette/TilePalette';
 import {
   createAvailabilityCheck,
@@ -44,10 +44,7 @@ export default function EntryPanel({
     if (!isAvailable(tile)) {
       return 'disabled';
     }
-    if (waits.length === 0) {
-      return 'available';
-    }
-    return waits.includes(tile.code) ? 'wait' : 'muted';
+    return waits.includes(tile.code) ? 'wait' : 'available';
   }
 
   return (
@@ -55,6 +52,7 @@ export default function EntryPanel({
       <ModeTabs />
       <TilePalette
         width={paneWidth - 2 * PANEL_PADDING}
+        hasWaits={waits.length > 0}
         getKeyState={getKeyState}
         onPressTile={enterTile}
         onRemove={removableSlot && (() => clearSlot(removableSlot))}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,26 +7,44 @@ import AppText from '../../../components/ui/AppText/AppText';
 import Card from '../../../components/ui/Card/Card';
 import FadeIn from '../../../components/ui/FadeIn/FadeIn';
 import { listPossibleSituations } from '../../../editor/answers';
+import type { Answers } from '../../../editor/draft';
 import { useDraftEditing } from '../../../hooks/useDraftEditing';
+import { useDraftStore } from '../../../store/StoresContext';
 import { colors } from '../../../styles/theme';
 import ExpanderRow from '../QuestionCard/ExpanderRow';
 import { CounterRow, SituationRow } from './SituationRows';
 import styles from './SituationsCard.style';
 
-interface SituationsCardProps {
-  onExpand(): void;
-}
-
-export default function SituationsCard({ onExpand }: SituationsCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { draft, rules } = useDraftEditing();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const { situations, honba, riichiSticks } = draft.answers;
-  const summary = [
+function formatSummary({ situations, honba, riichiSticks }: Answers, t: TFunction): string {
+  return [
     ...situations.map(situation => t(`questions.situations.${situation}.title`)),
     t('questions.counters.honba.summary', { count: honba }),
     t('questions.counters.riichiSticks.summary', { count: riichiSticks }),
   ].join(t('questions.situations.separator'));
+}
+
+function SituationList(): ReactElement {
+  const { draft, rules } = useDraftEditing();
+
+  return (
+    <>
+      {listPossibleSituations(draft, rules).map(situation => (
+        <SituationRow key={situation} situation={situation} />
+      ))}
+      <CounterRow counter="honba" />
+      <CounterRow counter="riichiSticks" />
+    </>
+  );
+}
+
+interface SituationsCardProps {
+  onExpand(): void;
+}
+
+function SituationsCard({ onExpand }: SituationsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const summary = useDraftStore(state => formatSummary(state.draft.answers, t));
 
   function toggleExpansion(): void {
     if (!isExpanded) {
@@ -47,16 +66,10 @@ export default function SituationsCard({ onExpand }: SituationsCardProps): React
             )}
           </View>
         </ExpanderRow>
-        {isExpanded && (
-          <>
-            {listPossibleSituations(draft, rules).map(situation => (
-              <SituationRow key={situation} situation={situation} />
-            ))}
-            <CounterRow counter="honba" />
-            <CounterRow counter="riichiSticks" />
-          </>
-        )}
+        {isExpanded && <SituationList />}
       </Card>
     </FadeIn>
   );
 }
+
+export default memo(SituationsCard);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,8 +7,8 @@ import WinTileSheet from '../../../components/mahjong/WinTileSheet/WinTileSheet'
 import AppText from '../../../components/ui/AppText/AppText';
 import Button from '../../../components/ui/Button/Button';
 import SegmentedControl from '../../../components/ui/SegmentedControl/SegmentedControl';
-import { useDraftEditing } from '../../../hooks/useDraftEditing';
 import type { Tile, WinType } from '../../../scoring/types';
+import { useDraftStore } from '../../../store/StoresContext';
 import QuestionCard from '../QuestionCard/QuestionCard';
 import styles from './WinTypeCard.style';
 
@@ -19,9 +19,10 @@ interface WinTypeCardProps {
   winTile: Tile;
 }
 
-export default function WinTypeCard({ winTile }: WinTypeCardProps): ReactElement {
+function WinTypeCard({ winTile }: WinTypeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { draft, updateAnswers } = useDraftEditing();
+  const winType = useDraftStore(state => state.draft.answers.winType);
+  const updateAnswers = useDraftStore(state => state.updateAnswers);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
@@ -29,8 +30,8 @@ export default function WinTypeCard({ winTile }: WinTypeCardProps): ReactElement
       <SegmentedControl
         label={t('questions.winType.label')}
         options={WIN_TYPES.map(value => ({ value, label: t(`questions.winType.${value}`) }))}
-        value={draft.answers.winType}
-        onChange={winType => updateAnswers({ winType })}
+        value={winType}
+        onChange={value => updateAnswers({ winType: value })}
       />
       <View style={styles.winTileRow}>
         <TileView tile={winTile} width={TILE_WIDTH} emphasis="highlighted" />
@@ -50,3 +51,5 @@ export default function WinTypeCard({ winTile }: WinTypeCardProps): ReactElement
     </QuestionCard>
   );
 }
+
+export default memo(WinTypeCard);

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import AppText from '../../../components/ui/AppText/AppText';
 import Icon from '../../../components/ui/Icon/Icon';
 import SegmentedControl from '../../../components/ui/SegmentedControl/SegmentedControl';
 import { ROUND_WINDS } from '../../../editor/windRelevance';
-import { useDraftEditing } from '../../../hooks/useDraftEditing';
+import { useDraftStore, useSettingsStore } from '../../../store/StoresContext';
 import { colors } from '../../../styles/theme';
 import ExpanderRow from '../QuestionCard/ExpanderRow';
 import QuestionCard from '../QuestionCard/QuestionCard';
@@ -30,9 +30,12 @@ function getOptionalPart({
 }
 
 /** Asks only for the winds that can change the score, and collapses the others. */
-export default function WindsCard(props: WindsCardProps): ReactElement {
+function WindsCard(props: WindsCardProps): ReactElement {
   const { t } = useTranslation();
-  const { draft, rules, updateAnswers } = useDraftEditing();
+  const players = useSettingsStore(state => state.rules.players);
+  const roundWind = useDraftStore(state => state.draft.answers.roundWind);
+  const seatWind = useDraftStore(state => state.draft.answers.seatWind);
+  const updateAnswers = useDraftStore(state => state.updateAnswers);
   const [isExpanded, setIsExpanded] = useState(false);
   const optionalPart = getOptionalPart(props);
 
@@ -40,8 +43,8 @@ export default function WindsCard(props: WindsCardProps): ReactElement {
     <SegmentedControl
       label={t('questions.winds.roundLabel')}
       options={ROUND_WINDS.map(value => ({ value, label: t(`common.rounds.${value}`) }))}
-      value={draft.answers.roundWind}
-      onChange={roundWind => updateAnswers({ roundWind })}
+      value={roundWind}
+      onChange={wind => updateAnswers({ roundWind: wind })}
     />
   );
   const seatControl = (
@@ -50,9 +53,9 @@ export default function WindsCard(props: WindsCardProps): ReactElement {
         {t('questions.winds.seatHint')}
       </AppText>
       <SeatDiagram
-        players={rules.players}
-        selectedSeat={draft.answers.seatWind}
-        onSelectSeat={seatWind => updateAnswers({ seatWind })}
+        players={players}
+        selectedSeat={seatWind}
+        onSelectSeat={wind => updateAnswers({ seatWind: wind })}
       />
     </View>
   );
@@ -74,3 +77,5 @@ export default function WindsCard(props: WindsCardProps): ReactElement {
     </QuestionCard>
   );
 }
+
+export default memo(WindsCard);

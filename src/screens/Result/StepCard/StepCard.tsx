@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import TermText from '../../../components/mahjong/TermText/TermText';
@@ -16,12 +16,7 @@ interface StepCardProps {
   onSelectItem(itemId: string | null): void;
 }
 
-export default function StepCard({
-  step,
-  stepNumber,
-  selectedItemId,
-  onSelectItem,
-}: StepCardProps): ReactElement {
+function StepCard({ step, stepNumber, selectedItemId, onSelectItem }: StepCardProps): ReactElement {
   const isSkipped = step.items.length === 0;
 
   return (
@@ -58,3 +53,5 @@ export default function StepCard({
     </Card>
   );
 }
+
+export default memo(StepCard);

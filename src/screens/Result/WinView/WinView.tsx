@@ -59,7 +59,9 @@ export default function WinView({ params, result }: WinViewProps): ReactElement 
           <StepCard
             step={step}
             stepNumber={index + 1}
-            selectedItemId={selectedItemId}
+            selectedItemId={
+              selectedItem && step.items.includes(selectedItem) ? selectedItem.id : null
+            }
             onSelectItem={setSelectedItemId}
           />
         </FadeIn>
