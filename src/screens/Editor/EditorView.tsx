@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import WinTileSheet from '../../components/mahjong/WinTileSheet/WinTileSheet';
@@ -26,6 +26,7 @@ function EditorView({ draft }: EditorViewProps): ReactElement {
   const cursor = useDraftStore(state => state.cursor);
   const [isWinTileSheetVisible, setIsWinTileSheetVisible] = useState(false);
   const openWinTileSheet = (): void => setIsWinTileSheetVisible(true);
+  const closeWinTileSheet = useCallback(() => setIsWinTileSheetVisible(false), []);
 
   const editorState = { draft, cursor };
   const problems = findDraftProblems(draft, rules);
@@ -52,10 +53,7 @@ function EditorView({ draft }: EditorViewProps): ReactElement {
           onNext={() => navigation.navigate('Questions')}
         />
       </View>
-      <WinTileSheet
-        isVisible={isWinTileSheetVisible}
-        onClose={() => setIsWinTileSheetVisible(false)}
-      />
+      <WinTileSheet isVisible={isWinTileSheetVisible} onClose={closeWinTileSheet} />
     </Screen>
   );
 }

@@ -5,11 +5,9 @@ import { View } from 'react-native';
 import { countDoraSlots, type Draft } from '../../../editor/draft';
 import { isSameSlot, type IndicatorArea, type Slot } from '../../../editor/slots';
 import { MAX_INDICATOR_COUNT } from '../../../scoring/validation/handProblems';
-import { colors } from '../../../styles/theme';
 import AppPressable from '../../ui/AppPressable/AppPressable';
-import AppText from '../../ui/AppText/AppText';
 import EmptySlot from '../EmptySlot/EmptySlot';
-import TermText from '../TermText/TermText';
+import IndicatorHeading from './IndicatorHeading';
 import styles from './IndicatorRow.style';
 import IndicatorTile from './IndicatorTile';
 
@@ -79,14 +77,7 @@ export default function IndicatorRow({
 
   return (
     <View style={!isStacked && styles.inlineRow}>
-      <View style={isStacked ? styles.stackedHeading : styles.inlineHeading}>
-        <TermText variant="bodyStrong">
-          {t(`editor.${area}.title`, { count: Math.max(indicators.length, 1) })}
-        </TermText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {t(`editor.${area}.caption`)}
-        </AppText>
-      </View>
+      <IndicatorHeading area={area} indicatorCount={indicators.length} isStacked={isStacked} />
       <View style={[styles.slots, isStacked && { gap: tileWidth * SLOT_GAP_RATIO }]}>
         {Array.from({ length: slotCount }, (_, index) => renderSlot(index))}
       </View>

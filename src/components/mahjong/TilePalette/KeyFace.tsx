@@ -2,6 +2,8 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Tile } from '../../../scoring/types';
+import { useSettingsStore } from '../../../store/StoresContext';
+import TileGraphic from '../TileView/TileGraphic';
 import TileView from '../TileView/TileView';
 import styles from './TilePalette.style';
 
@@ -17,6 +19,7 @@ export interface KeyFaceProps {
 }
 
 export default function KeyFace({ tile, tileWidth, state }: KeyFaceProps): ReactElement {
+  const hasLabel = useSettingsStore(settings => settings.hasTileLabels);
   const isMuted = useContext(HasWaitsContext) && state === 'available';
 
   return (
@@ -24,11 +27,11 @@ export default function KeyFace({ tile, tileWidth, state }: KeyFaceProps): React
       aria-hidden
       style={[isMuted && styles.mutedFace, state === 'disabled' && styles.disabledFace]}
     >
-      <TileView
-        tile={tile}
-        width={tileWidth}
-        emphasis={state === 'wait' ? 'highlighted' : undefined}
-      />
+      {state === 'wait' ? (
+        <TileView tile={tile} width={tileWidth} emphasis="highlighted" />
+      ) : (
+        <TileGraphic {...tile} width={tileWidth} hasLabel={hasLabel} />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -71,10 +71,12 @@ function WinTileChoices({ onClose }: Pick<OverlayControlProps, 'onClose'>): Reac
 }
 
 /** Asks which of the tiles outside the melds won the hand. */
-export default function WinTileSheet({ isVisible, onClose }: OverlayControlProps): ReactElement {
+function WinTileSheet({ isVisible, onClose }: OverlayControlProps): ReactElement {
   return (
     <Sheet isVisible={isVisible} onClose={onClose}>
       <WinTileChoices onClose={onClose} />
     </Sheet>
   );
 }
+
+export default memo(WinTileSheet);

@@ -15,6 +15,8 @@ import styles from './HistoryList.style';
 import ListFooter from './ListFooter';
 import { useEntryActions } from './useEntryActions';
 
+/** In dp. FlashList mounts twice this much off screen, directly after the first frame. */
+const DRAW_DISTANCE = 200;
 /** The next page loads when this many viewport heights of entries remain. */
 const END_REACHED_THRESHOLD = 1.5;
 
@@ -55,6 +57,7 @@ function HistoryList({ entries }: HistoryListProps): ReactElement {
         ListHeaderComponent={UnreadableNotice}
         ListFooterComponent={ListFooter}
         contentContainerStyle={styles.content}
+        drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={END_REACHED_THRESHOLD}
         onEndReached={loadNextPage}
         onScrollBeginDrag={() => openRowRef.current?.close()}

@@ -1,8 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import TermText from '../../../components/mahjong/TermText/TermText';
 import FadeIn from '../../../components/ui/FadeIn/FadeIn';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { formatPoints } from '../../../localization/formatPoints';
 import { useLanguage } from '../../../localization/LanguageContext';
 import type { ResultParams } from '../../../navigation/routes';
@@ -28,12 +29,16 @@ interface WinViewProps {
 export default function WinView({ params, result }: WinViewProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isMotionReduced = useReducedMotion();
   const actions = useHandActions(params);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const steps = useMemo(() => {
     const input = { ...params, result, t, language };
     return [createHanStep(input), createFuStep(input), createPointsStep(input)];
   }, [params, result, t, language]);
+  // The later steps fade in after a delay, so they mount after the first frame.
+  const hasAllSteps = useDeferredValue(true, isMotionReduced);
+  const mountedSteps = hasAllSteps ? steps : steps.slice(0, 1);
   const selectedItem = steps.flatMap(step => step.items).find(({ id }) => id === selectedItemId);
   const isDoraMissing =
     params.origin !== 'example' &&
@@ -54,7 +59,7 @@ export default function WinView({ params, result }: WinViewProps): ReactElement 
           {t('result.missingDora')}
         </TermText>
       )}
-      {steps.map((step, index) => (
+      {mountedSteps.map((step, index) => (
         <FadeIn key={index} staggerIndex={index + 1}>
           <StepCard
             step={step}
@@ -66,7 +71,7 @@ export default function WinView({ params, result }: WinViewProps): ReactElement 
           />
         </FadeIn>
       ))}
-      {params.context.winType === 'ron' && <FuritenNote input={params} />}
+      {hasAllSteps && params.context.winType === 'ron' && <FuritenNote input={params} />}
     </ResultLayout>
   );
 }
