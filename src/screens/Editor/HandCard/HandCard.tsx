@@ -20,6 +20,7 @@ import styles from './HandCard.style';
 import { calculateTileWidth, COMPACT_TILE_WIDTH, countEmptySlots } from './handCardLayout';
 import HandMeld from './HandMeld';
 import HandTile from './HandTile';
+import PlaceholderSlot from './PlaceholderSlot';
 import WinTileColumn from './WinTileColumn';
 
 const MAX_TILE_WIDTH = 60;
@@ -96,9 +97,7 @@ export default function HandCard({
             <EmptySlot width={tileWidth} variant={isAppending ? 'active' : 'inactive'} />
           </AppPressable>
           {Array.from({ length: countEmptySlots(draft) - 1 }, (_, index) => (
-            <View key={index} style={styles.slot}>
-              <EmptySlot width={tileWidth} variant="placeholder" />
-            </View>
+            <PlaceholderSlot key={index} width={tileWidth} />
           ))}
           {listMeldTileIndexes(draft).map((tileIndexes, index) => (
             <HandMeld
