@@ -2,18 +2,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LessonId } from '../data/lessons';
 import type { WinResult } from '../scoring/resultTypes';
-import type { Hand, RuleSettings, WinContext } from '../scoring/types';
+import type { ScoringInput, WinContext } from '../scoring/types';
 import type { YakuId } from '../scoring/yaku/yakuIds';
 
 export type HandSource = 'camera' | 'manual';
 
-export interface ScoreInput {
-  hand: Hand;
-  context: WinContext;
-  rules: RuleSettings;
-}
-
-export type ResultParams = ScoreInput &
+export type ResultParams = ScoringInput &
   (
     | { origin: 'draft'; draftId: string; source: HandSource }
     /** A history entry shows the result that it was saved with. */

@@ -8,7 +8,7 @@ import { answerKanQuestion, getRemovableSlot } from '../editor/editorState';
 import { getGuidance } from '../editor/guidance';
 import { acceptKanOffer } from '../editor/kanOffers';
 import { KAN_TYPES, listCallTypes, toggleRedFive, unmarkMeld } from '../editor/meldEdits';
-import { getScoreInput } from '../editor/scoreInput';
+import { getScoringInput } from '../editor/scoringInput';
 import { findEmptyIndicatorSlot } from '../editor/slots';
 import { makeWinTile, putTile } from '../editor/tileEdits';
 import { parseTiles } from '../scoring/notation';
@@ -148,7 +148,7 @@ describe('random sequences of edits, answers and rule changes', () => {
   });
 
   it('never produce a score input that the engine rejects', () => {
-    const inputs = states.flatMap(({ draft, rules }) => getScoreInput(draft, rules) ?? []);
+    const inputs = states.flatMap(({ draft, rules }) => getScoringInput(draft, rules) ?? []);
 
     const results = inputs.map(({ hand, context, rules }) => scoreHand(hand, context, rules));
 

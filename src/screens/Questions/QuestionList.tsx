@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
-import type { Question } from '../../editor/scoreInput';
+import type { Question } from '../../editor/scoringInput';
 import { isOpenHand } from '../../scoring/melds';
 import type { Tile } from '../../scoring/types';
 import { useDraftStore } from '../../store/StoresContext';

@@ -8,11 +8,11 @@ import Screen from '../../components/ui/Screen/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader/ScreenHeader';
 import ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
 import {
-  getScoreInput,
+  getScoringInput,
   getValidHand,
   isAnswered,
   listRequiredQuestions,
-} from '../../editor/scoreInput';
+} from '../../editor/scoringInput';
 import { findEmptyIndicatorSlot } from '../../editor/slots';
 import { useDraftEditing } from '../../hooks/useDraftEditing';
 import type { RouteProps } from '../../navigation/routes';
@@ -56,7 +56,7 @@ export default function Questions({ navigation }: RouteProps<'Questions'>): Reac
   const submitLabel = t(lacksUra ? 'questions.submitWithoutUra' : 'questions.submit');
 
   function showScore(): void {
-    const input = getScoreInput(draft, rules);
+    const input = getScoringInput(draft, rules);
     if (input) {
       markScored();
       navigation.navigate('Result', { origin: 'draft', draftId, source: draft.source, ...input });

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, type ComponentProps, type RefObject } f
 import type { ScrollView, View } from 'react-native';
 
 import type ScreenScrollView from '../../components/ui/ScreenScrollView/ScreenScrollView';
-import type { Question } from '../../editor/scoreInput';
+import type { Question } from '../../editor/scoringInput';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 

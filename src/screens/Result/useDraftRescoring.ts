@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { getScoreInput, getValidHand } from '../../editor/scoreInput';
+import { getScoringInput, getValidHand } from '../../editor/scoringInput';
 import type { RouteProps } from '../../navigation/routes';
 import { useStores } from '../../store/StoresContext';
 
@@ -20,7 +20,7 @@ export function useDraftRescoring({ route: { params }, navigation }: RouteProps<
         return;
       }
       const { draft } = draftStore.getState();
-      const input = getScoreInput(draft, rules);
+      const input = getScoringInput(draft, rules);
       if (input) {
         navigation.setParams(input);
       } else {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { getValidHand } from '../../editor/scoreInput';
+import { getValidHand } from '../../editor/scoringInput';
 import type { ResultParams, RouteProps } from '../../navigation/routes';
 import { hasUnfinishedHand } from '../../store/draftStore';
 import { useStores } from '../../store/StoresContext';

@@ -57,7 +57,7 @@ export function isAnswered({ answers }: Draft, question: Question): boolean {
 }
 
 /** Returns null while the hand is invalid, or a required answer is missing or impossible. */
-export function getScoreInput(draft: Draft, rules: RuleSettings): ScoringInput | null {
+export function getScoringInput(draft: Draft, rules: RuleSettings): ScoringInput | null {
   const hand = getValidHand(draft, rules);
   const [context] = listPossibleContexts(draft, rules);
   if (!hand || !context) {

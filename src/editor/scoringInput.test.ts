@@ -5,7 +5,7 @@ import { parseHand } from '../scoring/notation';
 import { scoreHand } from '../scoring/scoreHand';
 import { dropImpossibleAnswers, setAnswers } from './answers';
 import { createDraftFromInput } from './createDraft';
-import { getScoreInput } from './scoreInput';
+import { getScoringInput } from './scoringInput';
 import { findRelevantWinds } from './windRelevance';
 
 const HAND = '123p 567p 345s 22s 67s +8s';
@@ -19,38 +19,40 @@ function summarizeScore({ hand, context, rules }) {
 it('returns the hand without the confidences of the scan', () => {
   const draft = setAnswers(parseScannedDraft(HAND), ANSWERS);
 
-  expect(getScoreInput(draft, DEFAULT_RULES).hand).toStrictEqual(parseHand(HAND));
+  expect(getScoringInput(draft, DEFAULT_RULES).hand).toStrictEqual(parseHand(HAND));
 });
 
 it.each(['winType', 'isDealer', 'hasRiichi'])('has no default for %s', question => {
   expect(
-    getScoreInput(parseDraft(HAND, { ...ANSWERS, [question]: null }), DEFAULT_RULES),
+    getScoringInput(parseDraft(HAND, { ...ANSWERS, [question]: null }), DEFAULT_RULES),
   ).toBeNull();
 });
 
 it('requires the calls answer without riichi', () => {
   expect(
-    getScoreInput(parseDraft(HAND, { ...ANSWERS, hasRiichi: false }), DEFAULT_RULES),
+    getScoringInput(parseDraft(HAND, { ...ANSWERS, hasRiichi: false }), DEFAULT_RULES),
   ).toBeNull();
 });
 
 it('requires no calls answer for seven pairs', () => {
   const draft = parseDraft('1199m 2288p 3377s R +R', { ...ANSWERS, hasRiichi: false });
 
-  expect(getScoreInput(draft, DEFAULT_RULES).context.riichi).toBe('none');
+  expect(getScoringInput(draft, DEFAULT_RULES).context.riichi).toBe('none');
 });
 
 it('requires the North count with three players', () => {
-  expect(getScoreInput(parseDraft(HAND, ANSWERS), createRules({ players: 3 }))).toBeNull();
+  expect(getScoringInput(parseDraft(HAND, ANSWERS), createRules({ players: 3 }))).toBeNull();
 });
 
 it('requires the round when it can change the score', () => {
-  expect(getScoreInput(parseDraft('EEE 567p 345s 22s 67s +8s', ANSWERS), DEFAULT_RULES)).toBeNull();
+  expect(
+    getScoringInput(parseDraft('EEE 567p 345s 22s 67s +8s', ANSWERS), DEFAULT_RULES),
+  ).toBeNull();
 });
 
 it('returns null when the rules exclude a tile', () => {
   expect(
-    getScoreInput(
+    getScoringInput(
       parseDraft('123p 067p 345s 22s 67s +8s', ANSWERS),
       createRules({ redDora: false }),
     ),
@@ -66,7 +68,7 @@ it('gives every generated hand its true score from only the winds that it asks f
       roundWind: relevantWinds.roundWind ? context.roundWind : null,
       seatWind: relevantWinds.seatWind ? context.seatWind : null,
     });
-    return getScoreInput(dropImpossibleAnswers(draft, rules), rules);
+    return getScoringInput(dropImpossibleAnswers(draft, rules), rules);
   });
 
   expect(rebuiltInputs.map(summarizeScore)).toEqual(inputs.map(summarizeScore));
