@@ -32,7 +32,7 @@ const NON_APP_DIRECTORIES = [...TOOLING_DIRECTORIES, 'relay'];
 
 /** Directories of src/, highest first. A directory cannot import from an earlier layer. */
 const LAYERS = [
-  ['screens'],
+  ['navigation', 'screens'],
   ['components', 'hooks'],
   ['store'],
   ['editor', 'services', 'data'],
@@ -41,10 +41,7 @@ const LAYERS = [
   ['scoring'],
 ];
 const RELAY_DEPENDENCIES = ['assets', 'protocol', 'scoring'];
-const APP_ONLY_DIRECTORIES = [
-  'navigation',
-  ...LAYERS.flat().filter(name => !RELAY_DEPENDENCIES.includes(name)),
-];
+const APP_ONLY_DIRECTORIES = LAYERS.flat().filter(name => !RELAY_DEPENDENCIES.includes(name));
 
 function restrictImports(files, directories, modulePatterns) {
   const directoryPattern = {

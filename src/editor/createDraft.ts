@@ -1,8 +1,7 @@
-import type { HandSource } from '../navigation/routes';
 import type { RecognizedTile, TileZone } from '../protocol/scan';
 import type { RuleSettings, ScoringInput, WinType } from '../scoring/types';
 import { canExtractNorth } from '../scoring/validation/handProblems';
-import { EMPTY_DRAFT, SITUATIONS, type Draft, type DraftTile } from './draft';
+import { EMPTY_DRAFT, SITUATIONS, type Draft, type DraftTile, type HandSource } from './draft';
 import { isFive } from './meldEdits';
 
 const ZONE_WIN_TYPES: Record<TileZone, WinType | null> = {

@@ -1,4 +1,3 @@
-import type { HandSource } from '../navigation/routes';
 import { isKan } from '../scoring/melds';
 import type {
   Indicators,
@@ -19,6 +18,8 @@ import type { HandProblem } from '../scoring/validation/problemTypes';
 import { findTileProblems } from '../scoring/validation/tileProblems';
 
 const LOW_CONFIDENCE_THRESHOLD = 0.8;
+
+export type HandSource = 'camera' | 'manual';
 
 export interface DraftTile extends Tile {
   /** Present on a scanned tile until the user replaces it. */

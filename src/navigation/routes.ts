@@ -1,11 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LessonId } from '../data/lessons';
+import type { HandSource } from '../editor/draft';
 import type { WinResult } from '../scoring/resultTypes';
 import type { ScoringInput, WinContext } from '../scoring/types';
 import type { YakuId } from '../scoring/yaku/yakuIds';
-
-export type HandSource = 'camera' | 'manual';
 
 export type ResultParams = ScoringInput &
   (

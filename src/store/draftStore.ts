@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { dropImpossibleAnswers, setAnswers } from '../editor/answers';
 import { createDraftFromInput, createDraftFromScan } from '../editor/createDraft';
-import { EMPTY_DRAFT, type Answers, type Draft } from '../editor/draft';
+import { EMPTY_DRAFT, type Answers, type Draft, type HandSource } from '../editor/draft';
 import {
   AUTOMATIC_CURSOR,
   enterTile,
@@ -15,7 +15,6 @@ import {
 } from '../editor/editorState';
 import { isEmptyDraft, type Slot } from '../editor/slots';
 import { clearSlot } from '../editor/tileEdits';
-import type { HandSource } from '../navigation/routes';
 import type { RecognizedTile } from '../protocol/scan';
 import type { RuleSettings, ScoringInput, Tile } from '../scoring/types';
 import type { SettingsState } from './settingsStore';

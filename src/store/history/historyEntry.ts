@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 import type { z } from 'zod';
 
-import type { HandSource } from '../../navigation/routes';
+import type { HandSource } from '../../editor/draft';
 import type { WinResult } from '../../scoring/resultTypes';
 import { compareTiles } from '../../scoring/tiles';
 import type { ScoringInput } from '../../scoring/types';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/ui/Button/Button';
-import { useSaveScore } from '../../../hooks/useSaveScore';
 import type { ResultParams } from '../../../navigation/routes';
 import type { WinResult } from '../../../scoring/resultTypes';
 import styles from './ResultFooter.style';
+import { useSaveScore } from './useSaveScore';
 
 interface SaveButtonProps {
   params: ResultParams;

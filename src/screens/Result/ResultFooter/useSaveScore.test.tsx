@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createScoredDraft } from '../../dev/testing/historyEntries';
-import { renderApp } from '../../dev/testing/renderApp';
+import { createScoredDraft } from '../../../../dev/testing/historyEntries';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 function renderResult(origin) {
   return renderApp({ route: { name: 'Result', params: { ...createScoredDraft(), origin } } });

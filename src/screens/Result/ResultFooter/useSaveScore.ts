@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import type { ResultParams } from '../navigation/routes';
-import type { WinResult } from '../scoring/resultTypes';
-import { getDraftFingerprint, type ScoredDraft } from '../store/history/historyEntry';
-import { selectSaveStatus, type SaveStatus } from '../store/historyStore';
-import { useHistoryStore } from '../store/StoresContext';
+import type { ResultParams } from '../../../navigation/routes';
+import type { WinResult } from '../../../scoring/resultTypes';
+import { getDraftFingerprint, type ScoredDraft } from '../../../store/history/historyEntry';
+import { selectSaveStatus, type SaveStatus } from '../../../store/historyStore';
+import { useHistoryStore } from '../../../store/StoresContext';
 
 /** An example has neither field of its own. */
 const EXAMPLE_DEFAULTS = { draftId: 'example', source: 'manual' } as const;
