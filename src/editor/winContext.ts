@@ -1,8 +1,8 @@
-import { listHandTiles } from '../scoring/tiles';
+import { listHandTiles, ROUND_WINDS } from '../scoring/tiles';
 import type { RuleSettings, WinContext, Wind, WinType } from '../scoring/types';
 import { findContextProblems } from '../scoring/validation/contextProblems';
 import { getPartialHand, type Draft } from './draft';
-import { listSeatWinds, ROUND_WINDS } from './windRelevance';
+import { listSeatWinds } from './windRelevance';
 
 /** Prefers a wind that the hand lacks, so that no fu item cites a wind that nobody stated. */
 function selectPlaceholderWind<Candidate extends Wind>(

@@ -1,8 +1,6 @@
 import { evaluateHand } from '../scoring/evaluateHand';
-import { listHandTiles, TILE_INFO, WINDS } from '../scoring/tiles';
+import { listHandTiles, ROUND_WINDS, TILE_INFO, WINDS } from '../scoring/tiles';
 import type { Hand, RuleSettings, ScoringInput, WinContext, Wind } from '../scoring/types';
-
-export const ROUND_WINDS: readonly WinContext['roundWind'][] = ['E', 'S'];
 
 interface RelevantWinds {
   roundWind: boolean;

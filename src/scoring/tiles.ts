@@ -1,8 +1,19 @@
-import type { Dragon, PartialHand, Rank, RuleSettings, Suit, Tile, TileCode, Wind } from './types';
+import type {
+  Dragon,
+  PartialHand,
+  Rank,
+  RuleSettings,
+  Suit,
+  Tile,
+  TileCode,
+  WinContext,
+  Wind,
+} from './types';
 
 export const SUITS: readonly Suit[] = ['m', 'p', 's'];
 export const RANKS: readonly Rank[] = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 export const WINDS: readonly Wind[] = ['E', 'S', 'W', 'N'];
+export const ROUND_WINDS: readonly WinContext['roundWind'][] = ['E', 'S'];
 export const DRAGONS: readonly Dragon[] = ['Wh', 'G', 'R'];
 
 /** The 34 tile kinds in sort order. */

@@ -11,13 +11,13 @@ import { KAN_TYPES, listCallTypes, toggleRedFive, unmarkMeld } from '../editor/m
 import { getScoringInput } from '../editor/scoringInput';
 import { findEmptyIndicatorSlot } from '../editor/slots';
 import { makeWinTile, putTile } from '../editor/tileEdits';
-import { parseTiles } from '../scoring/notation';
 import { scoreHand } from '../scoring/scoreHand';
+import { TILE_ROWS } from '../scoring/tileRows';
 import { listHandTiles, WINDS } from '../scoring/tiles';
 import { createDraftStore } from './draftStore';
 import { createSettingsStore } from './settingsStore';
 
-const PALETTE_TILES = parseTiles('1234567890m 1234567890p 1234567890s ESWN Wh G R');
+const PALETTE_TILES = TILE_ROWS.flat();
 const STEP_COUNT = 40;
 
 function pickTile({ random, state }) {

@@ -1,14 +1,16 @@
-import { MAX_PHOTO_SIDE_PIXELS, PHOTO_CONTENT_TYPE } from '../../../src/protocol/scan';
+import {
+  MAX_PHOTO_SIDE_PIXELS,
+  PHOTO_CONTENT_TYPE,
+  PHOTO_JPEG_QUALITY,
+} from '../../../src/protocol/scan';
 import { drawTable, type TableScene } from './drawTable';
-
-const JPEG_QUALITY = 0.85;
 
 function encodePhoto(scene: TableScene): Promise<Blob> {
   const { width, height } = scene.layout.previewSize;
   const scale = MAX_PHOTO_SIDE_PIXELS / Math.max(width, height);
   const canvas = new OffscreenCanvas(Math.round(width * scale), Math.round(height * scale));
   drawTable(canvas.getContext('2d')!, scene);
-  return canvas.convertToBlob({ type: PHOTO_CONTENT_TYPE, quality: JPEG_QUALITY });
+  return canvas.convertToBlob({ type: PHOTO_CONTENT_TYPE, quality: PHOTO_JPEG_QUALITY / 100 });
 }
 
 // reportError raises the Worker's error event, which an unhandled rejection does not.

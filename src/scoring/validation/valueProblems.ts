@@ -1,4 +1,4 @@
-import { WINDS } from '../tiles';
+import { ROUND_WINDS, WINDS } from '../tiles';
 import type { Hand, Meld, MeldType, RuleSettings, Tile, WinContext, WinType } from '../types';
 import type { ValueProblem } from './problemTypes';
 
@@ -6,7 +6,6 @@ import type { ValueProblem } from './problemTypes';
 
 const MELD_TYPES: readonly MeldType[] = ['chi', 'pon', 'kan_open', 'kan_closed', 'kan_added'];
 const WIN_TYPES: readonly WinType[] = ['tsumo', 'ron'];
-const ROUND_WINDS: readonly WinContext['roundWind'][] = ['E', 'S'];
 const RIICHI_VALUES: readonly WinContext['riichi'][] = ['none', 'riichi', 'double'];
 const PLAYER_COUNTS: readonly RuleSettings['players'][] = [3, 4];
 const SANMA_TSUMO_VALUES: readonly RuleSettings['sanmaTsumo'][] = ['loss', 'split'];

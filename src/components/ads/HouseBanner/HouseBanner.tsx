@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LESSONS } from '../../../data/lessons';
+import { findNextLesson, LESSONS } from '../../../data/lessons';
 import { parseTile } from '../../../scoring/notation';
 import type { AdBannerProps } from '../../../services/Services';
 import { useLessonProgressStore } from '../../../store/StoresContext';
@@ -16,8 +16,7 @@ import styles from './HouseBanner.style';
 export default function HouseBanner({ onOpenLesson }: AdBannerProps): ReactElement {
   const { t } = useTranslation();
   const completedLessonIds = useLessonProgressStore(state => state.completedLessonIds);
-  const { id: lessonId, emblemTile } =
-    LESSONS.find(lesson => !completedLessonIds.includes(lesson.id)) ?? LESSONS[0];
+  const { id: lessonId, emblemTile } = findNextLesson(completedLessonIds) ?? LESSONS[0];
 
   return (
     <AppPressable style={styles.banner} onPress={() => onOpenLesson(lessonId)}>

@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useLanguage } from '../../../localization/LanguageContext';
 import { getTileName } from '../../../localization/tileNames';
-import { formatTile, parseTiles } from '../../../scoring/notation';
+import { formatTile } from '../../../scoring/notation';
+import { TILE_ROWS } from '../../../scoring/tileRows';
+import { SUITS } from '../../../scoring/tiles';
 import type { Tile } from '../../../scoring/types';
 import { colors } from '../../../styles/theme';
 import AppPressable from '../../ui/AppPressable/AppPressable';
@@ -16,8 +18,8 @@ import { HasWaitsContext, type PaletteKeyState } from './KeyFace';
 import PaletteKey from './PaletteKey';
 import styles, { KEY_PADDING } from './TilePalette.style';
 
-const SUIT_ROWS = ['1234567890m', '1234567890p', '1234567890s'].map(parseTiles);
-const HONOR_ROW = parseTiles('E S W N Wh G R');
+const SUIT_ROWS = TILE_ROWS.slice(0, SUITS.length);
+const HONOR_ROW = TILE_ROWS[SUITS.length];
 const COLUMN_COUNT = SUIT_ROWS[0].length;
 /** The narrowest tile whose key is still a full touch target high. */
 const COMPACT_TILE_WIDTH = 29;

@@ -7,7 +7,7 @@ import SeatDiagram from '../../../components/mahjong/SeatDiagram/SeatDiagram';
 import AppText from '../../../components/ui/AppText/AppText';
 import Icon from '../../../components/ui/Icon/Icon';
 import SegmentedControl from '../../../components/ui/SegmentedControl/SegmentedControl';
-import { ROUND_WINDS } from '../../../editor/windRelevance';
+import { ROUND_WINDS } from '../../../scoring/tiles';
 import { useDraftStore, useSettingsStore } from '../../../store/StoresContext';
 import { colors } from '../../../styles/theme';
 import ExpanderRow from '../QuestionCard/ExpanderRow';
