@@ -99,11 +99,6 @@ export function listLooseTiles({ concealed, winTile }: Draft): DraftTile[] {
   return winTile ? [...concealed, winTile] : concealed;
 }
 
-/** Counts a kan as three tiles, as `HAND_SIZE` does. */
-export function getHandSize(draft: Draft): number {
-  return listLooseTiles(draft).length + 3 * draft.melds.length;
-}
-
 export function countKans({ melds }: Draft): number {
   return melds.filter(isKan).length;
 }

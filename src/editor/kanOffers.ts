@@ -1,7 +1,7 @@
 import { countTiles } from '../scoring/tiles';
 import type { RuleSettings, Tile } from '../scoring/types';
-import { findPartitions, HAND_SIZE } from '../scoring/winShapes';
-import { getHandSize, listLooseTiles, type Draft } from './draft';
+import { findPartitions, getHandSize, HAND_SIZE } from '../scoring/winShapes';
+import { listLooseTiles, type Draft } from './draft';
 import { listSubsets, removeDuplicates } from './lists';
 import { canSupplyTiles, isFive, MAX_MELD_COUNT, type KanType } from './meldEdits';
 

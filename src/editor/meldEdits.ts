@@ -1,8 +1,8 @@
 import { isKan, isWellFormedMeld } from '../scoring/melds';
 import { compareTiles, TILE_CODES, TILE_INFO } from '../scoring/tiles';
 import type { Meld, MeldType, RuleSettings, Tile, TileCode } from '../scoring/types';
-import { HAND_SIZE, hasWinningShape } from '../scoring/winShapes';
-import { findSupplyProblems, getHandSize, listLooseTiles, type Draft } from './draft';
+import { getHandSize, HAND_SIZE, hasWinningShape } from '../scoring/winShapes';
+import { findSupplyProblems, listLooseTiles, type Draft } from './draft';
 import { removeDuplicates, removeItem, setItem } from './lists';
 
 export const MAX_MELD_COUNT = 4;

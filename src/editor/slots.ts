@@ -1,6 +1,6 @@
 import type { Indicators, RuleSettings } from '../scoring/types';
-import { HAND_SIZE, hasWaitingSize } from '../scoring/winShapes';
-import { countDoraSlots, findDraftProblems, getHandSize, type Draft } from './draft';
+import { getHandSize, HAND_SIZE, hasWaitingSize } from '../scoring/winShapes';
+import { countDoraSlots, findDraftProblems, type Draft } from './draft';
 
 export type IndicatorArea = keyof Indicators;
 type SlotArea = 'concealed' | 'melds' | 'winTile' | IndicatorArea;

@@ -1,6 +1,6 @@
 import type { SetKind, WinShape } from './resultTypes';
 import { countTiles, listOrdinals, TILE_CODES, TILE_INFO, type TileCounts } from './tiles';
-import type { Hand, TileCode } from './types';
+import type { Hand, PartialHand, TileCode } from './types';
 
 /** A complete hand has this many tiles, counting a kan as three. */
 export const HAND_SIZE = 14;
@@ -140,9 +140,18 @@ export function findPartitions(counts: TileCounts): Partition[] {
   return irregularPartition ? [...partitions, irregularPartition] : partitions;
 }
 
+/** Counts a kan as three tiles, as `HAND_SIZE` does. */
+export function getHandSize({
+  concealed,
+  melds,
+  winTile,
+}: Omit<PartialHand, 'northCount'>): number {
+  return concealed.length + 3 * melds.length + (winTile ? 1 : 0);
+}
+
 /** Whether the hand has exactly one tile fewer than a complete hand, its winning tile aside. */
 export function hasWaitingSize({ concealed, melds }: Pick<Hand, 'concealed' | 'melds'>): boolean {
-  return concealed.length + 3 * melds.length === HAND_SIZE - 1;
+  return getHandSize({ concealed, melds, winTile: null }) === HAND_SIZE - 1;
 }
 
 /** Checks the shape alone: it assumes well-formed melds and ignores yaku and the tile supply. */

@@ -1,7 +1,7 @@
 import { isWellFormedMeld, listMeldTileIndexes } from '../melds';
 import { createTileTable, type TileTable } from '../tileTable';
 import type { Hand, Indicators, PartialHand, RuleSettings } from '../types';
-import { HAND_SIZE, hasWinningShape } from '../winShapes';
+import { getHandSize, HAND_SIZE, hasWinningShape } from '../winShapes';
 import type { HandProblem, HandProblemDetail, ProblemLocation } from './problemTypes';
 import { findTileProblems } from './tileProblems';
 import { findUnmatchedTiles } from './unmatchedTiles';
@@ -57,7 +57,7 @@ function addIndicatorProblems(problems: HandProblem[], indicators: Indicators): 
 }
 
 function addSizeProblem(problems: HandProblem[], hand: PartialHand): void {
-  const size = hand.concealed.length + 3 * hand.melds.length + (hand.winTile ? 1 : 0);
+  const size = getHandSize(hand);
   if (size !== HAND_SIZE) {
     const id = size < HAND_SIZE ? 'missingTiles' : 'extraTiles';
     problems.push(createProblem({ id, count: Math.abs(HAND_SIZE - size) }));

@@ -3,7 +3,7 @@ import {
   type DisplayedSet,
 } from '../../../components/mahjong/HandView/handLayout';
 import type { Draft } from '../../../editor/draft';
-import { HAND_SIZE } from '../../../scoring/winShapes';
+import { getHandSize, HAND_SIZE } from '../../../scoring/winShapes';
 
 /** The widest tile that is no higher than a touch target. */
 export const COMPACT_TILE_WIDTH = 30;
@@ -12,7 +12,7 @@ const MIN_TILE_WIDTH = 25;
 
 /** The number of tiles, the winning tile aside, that the hand still lacks. */
 export function countEmptySlots({ concealed, melds }: Draft): number {
-  return Math.max(0, HAND_SIZE - 1 - concealed.length - 3 * melds.length);
+  return Math.max(0, HAND_SIZE - 1 - getHandSize({ concealed, melds, winTile: null }));
 }
 
 /** Reserves room for the empty slots and the "+" slot, so that entering a tile resizes nothing. */
