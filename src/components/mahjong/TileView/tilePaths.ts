@@ -7,6 +7,7 @@ import {
   type FacePath,
 } from '../../../assets/tiles/tileArt';
 import type { Tile } from '../../../scoring/types';
+import { createRoundedRectPath } from '../../../styles/roundedRectPath';
 import { calculateLabelLayout, getLabelPath, type PathTransform } from './tileLabel';
 
 export interface TilePosition {
@@ -20,27 +21,15 @@ interface TilePath extends FacePath {
   transform?: [number, number, number, number, number, number];
 }
 
-function createBodyPath({
-  y,
-  height,
-  fill,
-}: {
+interface BodyLayer {
   y: number;
   height: number;
   fill: string;
-}): FacePath {
-  const radius = TILE_CORNER_RADIUS;
-  const edgeWidth = TILE_VIEW_BOX.width - 2 * radius;
-  const edgeHeight = height - 2 * radius;
-  const arc = `a${radius} ${radius} 0 0 1`;
-  const commands = [
-    `m${radius} ${y}`,
-    `h${edgeWidth} ${arc} ${radius} ${radius}`,
-    `v${edgeHeight} ${arc} ${-radius} ${radius}`,
-    `h${-edgeWidth} ${arc} ${-radius} ${-radius}`,
-    `v${-edgeHeight} ${arc} ${radius} ${-radius}z`,
-  ];
-  return { d: commands.join(''), fill };
+}
+
+function createBodyPath({ y, height, fill }: BodyLayer): FacePath {
+  const rect = { x: 0, y, width: TILE_VIEW_BOX.width, height };
+  return { d: createRoundedRectPath(rect, TILE_CORNER_RADIUS), fill };
 }
 
 const BODY_PATHS = TILE_BODY_LAYERS.map(createBodyPath);

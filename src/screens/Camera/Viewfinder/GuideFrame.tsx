@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Rect } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
+import { createRoundedRectPath } from '../../../styles/roundedRectPath';
 import { colors } from '../../../styles/theme';
 import { getSlotLeft, GUIDE_SLOT_COUNT, type CameraLayout } from '../cameraLayout';
 
@@ -10,17 +10,6 @@ const CORNER_RADIUS_RATIO = 0.36;
 const TICK_LENGTH_RATIO = 0.24;
 const SURROUND_OPACITY = 0.28;
 const DASH_PATTERN = [7, 5];
-
-function createZonePath({ x, y, width, height }: Rect, radius: number): string {
-  const arc = `a${radius} ${radius} 0 0 1`;
-  return [
-    `M${x + radius} ${y}`,
-    `H${x + width - radius} ${arc} ${radius} ${radius}`,
-    `V${y + height - radius} ${arc} ${-radius} ${radius}`,
-    `H${x + radius} ${arc} ${-radius} ${-radius}`,
-    `V${y + radius} ${arc} ${radius} ${-radius}Z`,
-  ].join('');
-}
 
 function createTickPath(layout: CameraLayout): string {
   const { handZone, slotWidth } = layout;
@@ -36,8 +25,9 @@ function GuideFrame({ layout }: { layout: CameraLayout }): ReactElement {
   const { previewSize, slotWidth, handZone, drawZone, discardZone } = layout;
   const radius = slotWidth * CORNER_RADIUS_RATIO;
   const previewPath = `M0 0H${previewSize.width}V${previewSize.height}H0Z`;
-  const handPath = createZonePath(handZone, radius);
-  const winningPath = createZonePath(drawZone, radius) + createZonePath(discardZone, radius);
+  const handPath = createRoundedRectPath(handZone, radius);
+  const winningPath =
+    createRoundedRectPath(drawZone, radius) + createRoundedRectPath(discardZone, radius);
 
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
