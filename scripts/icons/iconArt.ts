@@ -1,6 +1,6 @@
 import {
+  createTileMarkup,
   getFacePaths,
-  TILE_BODY_LAYERS,
   TILE_CORNER_RADIUS,
   TILE_VIEW_BOX,
 } from '../../src/assets/tiles/tileArt';
@@ -35,14 +35,10 @@ function arrangeTiles(drawTile: (tile: Tile) => string): string {
 }
 
 function drawColorTile(tile: Tile): string {
-  const body = TILE_BODY_LAYERS.map(({ y, height, fill }) =>
-    drawTileRect(`y="${y}" height="${height}" fill="${fill}"`),
-  );
-  const face = getFacePaths(tile).map(({ d, fill }) => `<path d="${d}" fill="${fill}"/>`);
   const shadow = drawTileRect(
     `y="3" height="${TILE_VIEW_BOX.height}" fill="${colors.panel}" opacity="0.7" filter="url(#blur)"`,
   );
-  return [shadow, ...body, ...face].join('');
+  return shadow + createTileMarkup(tile);
 }
 
 function drawTileMask(tile: Tile): string {

@@ -1,11 +1,6 @@
 import path from 'node:path';
 import sharp, { type OverlayOptions } from 'sharp';
-import {
-  getFacePaths,
-  TILE_BODY_LAYERS,
-  TILE_CORNER_RADIUS,
-  TILE_VIEW_BOX,
-} from '../../../src/assets/tiles/tileArt';
+import { createTileMarkup, TILE_VIEW_BOX } from '../../../src/assets/tiles/tileArt';
 import { formatTile } from '../../../src/scoring/notation';
 import { TILE_ROWS } from '../../../src/scoring/tileRows';
 import type { Tile } from '../../../src/scoring/types';
@@ -21,16 +16,10 @@ const LABEL_FONT = {
 
 export function renderTileSvg(tile: Tile, widthPixels: number): Buffer {
   const { width, height } = TILE_VIEW_BOX;
-  const body = TILE_BODY_LAYERS.map(
-    layer =>
-      `<rect y="${layer.y}" width="${width}" height="${layer.height}"
-        rx="${TILE_CORNER_RADIUS}" fill="${layer.fill}"/>`,
-  );
-  const face = getFacePaths(tile).map(({ d, fill }) => `<path d="${d}" fill="${fill}"/>`);
   return Buffer.from(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
       width="${widthPixels}" height="${(widthPixels * height) / width}">
-      ${[...body, ...face].join('')}
+      ${createTileMarkup(tile)}
     </svg>`,
   );
 }

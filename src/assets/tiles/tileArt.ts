@@ -41,3 +41,13 @@ export function getFacePaths(tile: Tile): FacePath[] {
     fill: INK_COLORS[ink as Ink],
   }));
 }
+
+/** Returns the SVG elements of a face-up `tile`, in `TILE_VIEW_BOX` coordinates. */
+export function createTileMarkup(tile: Tile): string {
+  const body = TILE_BODY_LAYERS.map(
+    ({ y, height, fill }) =>
+      `<rect y="${y}" width="${TILE_VIEW_BOX.width}" height="${height}" rx="${TILE_CORNER_RADIUS}" fill="${fill}"/>`,
+  );
+  const face = getFacePaths(tile).map(({ d, fill }) => `<path d="${d}" fill="${fill}"/>`);
+  return [...body, ...face].join('');
+}
