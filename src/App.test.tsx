@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { renderApp } from '../dev/testing/renderApp';
+import { pressButton } from '../dev/testing/userActions';
 
 it('opens on Home', async () => {
   await renderApp();
@@ -33,7 +34,7 @@ describe('after a render error', () => {
   it('restarts on Home', () => {
     Banner.mockReturnValue(null);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Back to the start' }));
+    pressButton('Back to the start');
 
     expect(screen.getByRole('heading', { name: 'Nanten' })).toBeOnTheScreen();
   });

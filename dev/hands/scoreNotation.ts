@@ -36,12 +36,16 @@ export function scoreNotation(notation: string, situation?: SituationOverrides):
   return scoreInput(createScoringInput(notation, situation));
 }
 
-export function scoreWin(notation: string, situation?: SituationOverrides): WinResult {
-  const result = scoreNotation(notation, situation);
+export function scoreWinningInput(input: ScoringInput): WinResult {
+  const result = scoreInput(input);
   if (!result.valid) {
-    throw new Error(`notation "${notation}" has no yaku; expected a win`);
+    throw new Error(`hand has no yaku (${result.noYakuReason.id}); expected a winning hand`);
   }
   return result;
+}
+
+export function scoreWin(notation: string, situation?: SituationOverrides): WinResult {
+  return scoreWinningInput(createScoringInput(notation, situation));
 }
 
 export function scoreNoYaku(notation: string, situation?: SituationOverrides): NoYakuResult {

@@ -1,7 +1,3 @@
-import { createContext, createRules } from '../../src/scoring/defaults';
-import { parseHand } from '../../src/scoring/notation';
-import type { WinResult } from '../../src/scoring/resultTypes';
-import { scoreHand } from '../../src/scoring/scoreHand';
 import type { WinContext } from '../../src/scoring/types';
 import type { KeyValueStorage } from '../../src/services/deviceServices';
 import {
@@ -11,16 +7,17 @@ import {
 } from '../../src/store/history/historyEntry';
 import { createHistoryRepository } from '../../src/store/history/historyRepository';
 import { generateHands } from '../hands/generateHands';
+import { createScoringInput, scoreInput, scoreWinningInput } from '../hands/scoreNotation';
 
 const ENTRY_INTERVAL_MS = 317 * 60 * 1000;
 
 /** Riichi and pinfu: 2,000 points without `contextOverrides`. */
 export function createScoredDraft(contextOverrides: Partial<WinContext> = {}): ScoredDraft {
-  const hand = parseHand('123m 567m 345p 22s 67s +8s');
-  const context = createContext({ ...contextOverrides, riichi: 'riichi' });
-  const rules = createRules();
-  const result = scoreHand(hand, context, rules) as WinResult;
-  return { draftId: 'draft-1', source: 'manual', hand, context, rules, result };
+  const input = createScoringInput('123m 567m 345p 22s 67s +8s', {
+    ...contextOverrides,
+    riichi: 'riichi',
+  });
+  return { draftId: 'draft-1', source: 'manual', ...input, result: scoreWinningInput(input) };
 }
 
 /** Generates `count` entries, newest first, about five per day from the current time backwards. */
@@ -29,7 +26,7 @@ export function generateEntries(count: number): HistoryEntry[] {
   const entries: HistoryEntry[] = [];
   for (let seed = 1; entries.length < count; seed++) {
     const [input] = generateHands(seed, 1);
-    const result = scoreHand(input.hand, input.context, input.rules);
+    const result = scoreInput(input);
     if (result.valid) {
       const source = seed % 2 === 0 ? 'manual' : 'camera';
       const createdAt = new Date(currentTime - entries.length * ENTRY_INTERVAL_MS).toISOString();

@@ -1,7 +1,5 @@
-import type { WinResult } from '../../src/scoring/resultTypes';
-import { scoreHand } from '../../src/scoring/scoreHand';
 import type { ScoringInput } from '../../src/scoring/types';
-import { createScoringInput } from '../hands/scoreNotation';
+import { createScoringInput, scoreWinningInput } from '../hands/scoreNotation';
 import type { LaunchOptions } from './launchOptions';
 
 /** Riichi, menzen tsumo, pinfu and one dora: 2,600 / 1,300, plus one riichi stick. */
@@ -12,20 +10,12 @@ export const PINFU_TSUMO_INPUT = createScoringInput('123m 567m 345p 22s 67s +8s'
   riichiSticks: 1,
 });
 
-export function getWinResult({ hand, context, rules }: ScoringInput): WinResult {
-  const result = scoreHand(hand, context, rules);
-  if (!result.valid) {
-    throw new Error(`hand has no yaku (${result.noYakuReason.id}); expected a winning hand`);
-  }
-  return result;
-}
-
 export function createResultLaunch(input: ScoringInput): LaunchOptions {
   const params = { ...input, origin: 'draft', draftId: 'draft-1', source: 'manual' } as const;
   return { route: { name: 'Result', params }, settings: { rules: input.rules } };
 }
 
 export function createTableDisplayLaunch(input: ScoringInput): LaunchOptions {
-  const params = { result: getWinResult(input), context: input.context };
+  const params = { result: scoreWinningInput(input), context: input.context };
   return { route: { name: 'TableDisplay', params } };
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState, Modal, type AppStateStatus } from 'react-native';
 
 import type { Services } from '../../src/services/Services';
@@ -6,21 +6,13 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import type { ScenarioChanges } from '../fakes/scenario';
 import { createScenarioStore } from '../fakes/scenarioStore';
 import { renderApp } from './renderApp';
+import { advanceTime, pressButtonAsync } from './userActions';
 
 const CLOSE_ANIMATION_MS = 200;
 
 interface RenderedScenario {
   services: Services;
   changeScenario(changes: ScenarioChanges): Promise<void>;
-}
-
-export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 /** Reports the end of a modal's dismissal, as iOS does and Jest's Modal mock does not. */
@@ -60,6 +52,6 @@ export async function renderCamera(
   overrides?: Partial<Services>,
 ): Promise<RenderedScenario> {
   const renderedScenario = await renderScenario(initialChanges, overrides);
-  await pressButton('Scan hand');
+  await pressButtonAsync('Scan hand');
   return renderedScenario;
 }

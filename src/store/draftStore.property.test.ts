@@ -1,6 +1,7 @@
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { generateHands } from '../../dev/hands/generateHands';
 import { createRandom } from '../../dev/hands/random';
+import { scoreInput } from '../../dev/hands/scoreNotation';
 import { createScannedTile } from '../../dev/testing/drafts';
 import { listCallToggles } from '../editor/calledSets';
 import { findDraftProblems, SITUATIONS } from '../editor/draft';
@@ -11,7 +12,6 @@ import { KAN_TYPES, listCallTypes, toggleRedFive, unmarkMeld } from '../editor/m
 import { getScoringInput } from '../editor/scoringInput';
 import { findEmptyIndicatorSlot } from '../editor/slots';
 import { makeWinTile, putTile } from '../editor/tileEdits';
-import { scoreHand } from '../scoring/scoreHand';
 import { TILE_ROWS } from '../scoring/tileRows';
 import { listHandTiles, WINDS } from '../scoring/tiles';
 import { createDraftStore } from './draftStore';
@@ -147,12 +147,11 @@ describe('random sequences of edits, answers and rule changes', () => {
     states = runRandomSequences(random, [...handLoaders, ...scanLoaders]);
   });
 
-  it('never produce a score input that the engine rejects', () => {
+  it('never produce a scoring input that the engine rejects', () => {
     const inputs = states.flatMap(({ draft, rules }) => getScoringInput(draft, rules) ?? []);
 
-    const results = inputs.map(({ hand, context, rules }) => scoreHand(hand, context, rules));
-
-    expect(results.length).toBeGreaterThan(3000);
+    expect(inputs.length).toBeGreaterThan(3000);
+    expect(() => inputs.forEach(scoreInput)).not.toThrow();
   });
 
   it('cause only problems that the editor explains specifically', () => {

@@ -5,13 +5,8 @@ import { BackHandler } from 'react-native';
 import { createFakeCamera } from '../../../dev/fakes/createFakeCamera';
 import { READINGS, recognizeTiles } from '../../../dev/fakes/readings';
 import { createScenarioStore } from '../../../dev/fakes/scenarioStore';
-import {
-  advanceTime,
-  finishDismissal,
-  pressButton,
-  renderCamera,
-  setAppState,
-} from '../../../dev/testing/scanSteps';
+import { finishDismissal, renderCamera, setAppState } from '../../../dev/testing/scanSteps';
+import { advanceTime, pressButtonAsync } from '../../../dev/testing/userActions';
 import { createQuotaState } from '../../protocol/quota';
 import { getLocalDate } from '../../services/localTime';
 
@@ -32,7 +27,7 @@ function createObservedCamera() {
 }
 
 async function takePhoto() {
-  await pressButton('Take photo');
+  await pressButtonAsync('Take photo');
   await advanceTime(1000);
 }
 
@@ -53,7 +48,7 @@ describe('a successful scan', () => {
     await renderCamera();
     await takePhoto();
 
-    await pressButton('Back');
+    await pressButtonAsync('Back');
 
     expect(screen.getByRole('heading', { name: 'Nanten' })).toBeOnTheScreen();
   });
@@ -73,7 +68,7 @@ describe('a successful scan', () => {
 
   it('keeps a result that arrives in the background', async () => {
     await renderCamera();
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
     await setAppState('background');
     await advanceTime(1000);
@@ -87,9 +82,9 @@ describe('a scan in flight', () => {
   it.each(['Cancel', 'Close', 'Pick tiles'])('aborts its request on %s', async buttonName => {
     const tileReader = createUncancellableReader();
     await renderCamera({}, { tileReader });
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
-    await pressButton(buttonName);
+    await pressButtonAsync(buttonName);
 
     const [, signal] = tileReader.readTiles.mock.lastCall;
     expect(signal.aborted).toBe(true);
@@ -99,11 +94,11 @@ describe('a scan in flight', () => {
     'leaves the draft alone when it answers after %s',
     async buttonName => {
       await renderCamera({}, { tileReader: createUncancellableReader() });
-      await pressButton('Take photo');
+      await pressButtonAsync('Take photo');
 
-      await pressButton(buttonName);
+      await pressButtonAsync(buttonName);
       await advanceTime(1000);
-      await pressButton('Pick tiles');
+      await pressButtonAsync('Pick tiles');
 
       expect(screen.getByRole('heading', { name: 'Pick tiles' })).toBeOnTheScreen();
     },
@@ -111,9 +106,9 @@ describe('a scan in flight', () => {
 
   it('reports no failure after Cancel', async () => {
     await renderCamera();
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
-    await pressButton('Cancel');
+    await pressButtonAsync('Cancel');
 
     expect(screen.queryByText(READ_FAILED_MESSAGE)).toBeNull();
   });
@@ -121,7 +116,7 @@ describe('a scan in flight', () => {
   it("returns to the shutter on Android's back button", async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderCamera();
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
     const [, pressBack] = addEventListener.mock.lastCall;
 
     await act(async () => pressBack());
@@ -139,7 +134,7 @@ describe('a failed scan', () => {
   ])('explains %s with "%s"', async (reading, expectedText) => {
     await renderCamera({ reading });
 
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
     await advanceTime(20_000);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -152,7 +147,7 @@ describe('a failed scan', () => {
     }
     await renderCamera({}, { camera: createFakeCamera(createScenarioStore(), FailingFeed) });
 
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
     expect(screen.getByText(READ_FAILED_MESSAGE)).toBeOnTheScreen();
   });
@@ -162,7 +157,7 @@ describe('a failed scan', () => {
     await takePhoto();
     await changeScenario({ reading: 'correct' });
 
-    await pressButton('Try again');
+    await pressButtonAsync('Try again');
     await takePhoto();
 
     expect(queryTileReview()).toBeOnTheScreen();
@@ -172,7 +167,7 @@ describe('a failed scan', () => {
     await renderCamera({ reading: 'failure' });
     await takePhoto();
 
-    await pressButton('Pick tiles');
+    await pressButtonAsync('Pick tiles');
     await finishDismissal();
 
     expect(screen.getByRole('heading', { name: 'Pick tiles' })).toBeOnTheScreen();
@@ -204,8 +199,8 @@ describe('the camera', () => {
     const camera = createObservedCamera();
     await renderCamera({ quota: 'used' }, { camera });
 
-    await pressButton('Take photo');
-    await pressButton('Watch ad for +5');
+    await pressButtonAsync('Take photo');
+    await pressButtonAsync('Watch ad for +5');
     await finishDismissal();
 
     expect(camera.Preview.mock.lastCall[0].isActive).toBe(false);

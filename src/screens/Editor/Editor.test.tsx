@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { chooseOption, pressButton, pressPaletteKeys } from '../../../dev/testing/editorSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { chooseOption, pressButton, pressPaletteKeys } from '../../../dev/testing/userActions';
 
 function listLabels(pattern) {
   return screen.queryAllByLabelText(pattern).map(element => element.props.accessibilityLabel);

@@ -7,6 +7,7 @@ import {
   storeEntries,
 } from '../../../dev/testing/historyEntries';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButtonAsync } from '../../../dev/testing/userActions';
 import { createEntry, getEntryKey } from '../../store/history/historyEntry';
 
 const ENTRY = {
@@ -23,10 +24,6 @@ async function renderHistory(entries) {
     await storeEntries(storage, entries);
   }
   await renderApp({ route: { name: 'History' }, services: { storage } });
-}
-
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function deleteFirstRow() {
@@ -52,7 +49,7 @@ describe('with no entries', () => {
   });
 
   it('leads to the tile editor', async () => {
-    await pressButton('Pick tiles');
+    await pressButtonAsync('Pick tiles');
 
     expect(screen.getByRole('heading', { name: 'Pick tiles' })).toBeOnTheScreen();
   });
@@ -82,21 +79,21 @@ describe('with one entry', () => {
   it('lists it again after Undo', async () => {
     await deleteFirstRow();
 
-    await pressButton('Undo');
+    await pressButtonAsync('Undo');
 
     expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
   });
 
   it('keeps it when Clear all is cancelled', async () => {
-    await pressButton('Clear all');
-    await pressButton('Cancel');
+    await pressButtonAsync('Clear all');
+    await pressButtonAsync('Cancel');
 
     expect(await storage.getAllKeys()).toContain(getEntryKey(ENTRY));
   });
 
   it('removes it when Clear all is confirmed', async () => {
-    await pressButton('Clear all');
-    await pressButton('Delete all');
+    await pressButtonAsync('Clear all');
+    await pressButtonAsync('Delete all');
 
     expect(await storage.getAllKeys()).not.toContain(getEntryKey(ENTRY));
   });
@@ -109,7 +106,7 @@ describe('after deleting one of two entries', () => {
   });
 
   it('ignores the second tap of a double tap', async () => {
-    await pressButton(ROW_NAME);
+    await pressButtonAsync(ROW_NAME);
 
     expect(screen.queryByRole('button', { name: 'Show table' })).toBeNull();
   });
@@ -117,7 +114,7 @@ describe('after deleting one of two entries', () => {
   it('opens the remaining entry a second later', async () => {
     act(() => jest.advanceTimersByTime(1000));
 
-    await pressButton(ROW_NAME);
+    await pressButtonAsync(ROW_NAME);
 
     expect(screen.getByRole('button', { name: 'Show table' })).toBeOnTheScreen();
   });
@@ -126,7 +123,7 @@ describe('after deleting one of two entries', () => {
 it('reopens the stored result without scoring the hand again', async () => {
   await renderHistory([{ ...ENTRY, result: { ...ENTRY.result, points: 2100 } }]);
 
-  await pressButton(/2,100 points/);
+  await pressButtonAsync(/2,100 points/);
 
   expect(screen.getByRole('button', { name: 'Show table' })).toBeOnTheScreen();
   expect(screen.getAllByText('2,100')).not.toHaveLength(0);
@@ -158,7 +155,7 @@ describe('after a failed read', () => {
   });
 
   it('lists the entries on retry', async () => {
-    await pressButton('Try again');
+    await pressButtonAsync('Try again');
 
     expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
   });
@@ -170,7 +167,7 @@ it('offers a retry when an older page fails to load', async () => {
   const nativeEvent = { contentOffset: { x: 0, y: 1500 } };
   await act(async () => fireEvent.scroll(screen.getByText('Today'), { nativeEvent }));
 
-  await pressButton('Try again');
+  await pressButtonAsync('Try again');
 
   expect(screen.getByText('Swipe a score to the left to delete it.')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
-import { advanceTime, renderScenario, setAppState } from '../../../dev/testing/scanSteps';
+import { renderScenario, setAppState } from '../../../dev/testing/scanSteps';
+import { advanceTime } from '../../../dev/testing/userActions';
 
 const ONE_MINUTE_BEFORE_MIDNIGHT = new Date(2027, 0, 8, 23, 59);
 

@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { getLesson } from '../../data/lessons';
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function renderLesson() {
   return renderApp({ route: { name: 'Lesson', params: { lessonId: 'winningShape' } } });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { LESSON_IDS } from '../../data/lessons';
 import { loadStores } from '../../store/loadStores';
 
@@ -38,13 +39,13 @@ it('congratulates the user when every lesson is completed', async () => {
 
 it('returns to the list after the last uncompleted lesson', async () => {
   await renderLessons(['winningShape', 'rounds', 'dora', 'scoring']);
-  fireEvent.press(screen.getByRole('button', { name: /Up next/ }));
+  pressButton(/Up next/);
   while (screen.queryByRole('button', { name: 'Next' })) {
-    fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+    pressButton('Next');
   }
   fireEvent.press(screen.getByRole('radio', { name: 'No' }));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+  pressButton('Finish');
 
   expect(screen.getByText('5 of 5 done')).toBeOnTheScreen();
 });

@@ -5,8 +5,8 @@ import {
   within,
 } from '@testing-library/react-native';
 
-import { chooseOption, pressButton, pressPaletteKeys } from '../../../dev/testing/editorSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { chooseOption, pressButton, pressPaletteKeys } from '../../../dev/testing/userActions';
 import { createRules } from '../../scoring/defaults';
 
 async function openQuestions(notation, rules = {}) {

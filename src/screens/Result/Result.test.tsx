@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../dev/testing/editorSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { createScoringInput } from '../../../dev/hands/scoreNotation';
-import {
-  createResultLaunch,
-  getWinResult,
-  PINFU_TSUMO_INPUT,
-} from '../../../dev/testing/resultFixtures';
+import { createScoringInput, scoreWinningInput } from '../../../dev/hands/scoreNotation';
+import { createResultLaunch, PINFU_TSUMO_INPUT } from '../../../dev/testing/resultFixtures';
+import { pressButton } from '../../../dev/testing/userActions';
 import { createRules } from '../../scoring/defaults';
 
 describe('a win by tsumo', () => {
@@ -131,7 +127,7 @@ describe('a hand without a yaku', () => {
 });
 
 describe('a history entry', () => {
-  const result = { ...getWinResult(PINFU_TSUMO_INPUT), points: 5300 };
+  const result = { ...scoreWinningInput(PINFU_TSUMO_INPUT), points: 5300 };
   const route = {
     name: 'Result',
     params: { ...PINFU_TSUMO_INPUT, origin: 'history', source: 'manual', result },

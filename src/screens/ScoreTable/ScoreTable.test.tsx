@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { createRules } from '../../scoring/defaults';
 
 function renderTable(ruleOverrides) {
@@ -30,7 +31,7 @@ describe('the table', () => {
   it('expands to all 44 cells', async () => {
     await renderTable();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Show 20 to 110 fu' }));
+    pressButton('Show 20 to 110 fu');
 
     expect(screen.getAllByLabelText(/^\d+ fu \d han/)).toHaveLength(44);
   });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createScoringInput } from '../../../dev/hands/scoreNotation';
 import { createTableDisplayLaunch, PINFU_TSUMO_INPUT } from '../../../dev/testing/resultFixtures';
+import { pressButton } from '../../../dev/testing/userActions';
 
 function listFigures() {
   return screen.getAllByText(/^[\d,]{5,}$/).map(element => element.props.children);
@@ -35,7 +36,7 @@ it('keeps the screen awake until it closes', async () => {
     services: { keepAwake: { setKeepAwake } },
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  pressButton('Close');
 
   expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import { createRules } from '../../scoring/defaults';
 
 function renderYaku(yakuId, settings) {
@@ -41,7 +42,7 @@ it.each([
 it('scores an example whose tiles the three-player setting excludes', async () => {
   await renderYaku('tanyao', { rules: createRules({ players: 3 }) });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Score this example' }));
+  pressButton('Score this example');
 
   expect(screen.getByText('40 fu · 1 han')).toBeOnTheScreen();
 });

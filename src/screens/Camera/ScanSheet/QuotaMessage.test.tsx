@@ -1,19 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  finishDismissal,
-  pressButton,
-  renderCamera,
-  setAppState,
-} from '../../../../dev/testing/scanSteps';
+import { finishDismissal, renderCamera, setAppState } from '../../../../dev/testing/scanSteps';
+import { advanceTime, pressButtonAsync } from '../../../../dev/testing/userActions';
 
 const BONUS_COUNTER_TEXT = '5 bonus scans left';
 
 async function startAd(scenario) {
   const renderedScenario = await renderCamera({ quota: 'used', ...scenario });
-  await pressButton('Take photo');
-  await pressButton('Watch ad for +5');
+  await pressButtonAsync('Take photo');
+  await pressButtonAsync('Watch ad for +5');
   await finishDismissal();
   return renderedScenario;
 }
@@ -29,7 +24,7 @@ describe('with no scans left', () => {
     const tileReader = { readTiles: jest.fn() };
     await renderCamera({ quota: 'used' }, { tileReader });
 
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
     expect(tileReader.readTiles).not.toHaveBeenCalled();
   });
@@ -37,7 +32,7 @@ describe('with no scans left', () => {
   it('counts the remaining ads', async () => {
     await renderCamera({ quota: 'lastAd' });
 
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
     expect(screen.getByText('1 of 3 ads left today')).toBeOnTheScreen();
   });
@@ -45,7 +40,7 @@ describe('with no scans left', () => {
   it('offers no fourth ad', async () => {
     await renderCamera({ quota: 'noAds' });
 
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
     expect(screen.getByRole('button', { name: 'Watch ad for +5' })).toBeDisabled();
   });
@@ -53,9 +48,9 @@ describe('with no scans left', () => {
 
 it('plays no ad before the sheet has been dismissed', async () => {
   await renderCamera({ quota: 'used' });
-  await pressButton('Take photo');
+  await pressButtonAsync('Take photo');
 
-  await pressButton('Watch ad for +5');
+  await pressButtonAsync('Watch ad for +5');
   await advanceTime(1000);
 
   expect(screen.queryByRole('timer')).toBeNull();
@@ -79,9 +74,9 @@ describe('a finished ad', () => {
   });
 
   it('is not confirmed again when Camera reopens', async () => {
-    await pressButton('Close');
+    await pressButtonAsync('Close');
 
-    await pressButton('Scan hand');
+    await pressButtonAsync('Scan hand');
 
     expect(screen.queryByText('Bonus scans added')).toBeNull();
   });
@@ -114,7 +109,7 @@ describe('an undelivered bonus', () => {
     const { services } = await startAd({ ad: 'finished', bonus: 'failing' });
     const claimBonus = jest.spyOn(services.quotaClient, 'claimBonus');
 
-    await pressButton('Get my 5 scans');
+    await pressButtonAsync('Get my 5 scans');
 
     expect(claimBonus).toHaveBeenCalledWith(expect.objectContaining({ adSequenceNumber: 1 }));
   });
@@ -125,7 +120,7 @@ describe('an undelivered bonus', () => {
     await finishDismissal();
     const claimBonus = jest.spyOn(services.quotaClient, 'claimBonus');
 
-    await pressButton('Take photo');
+    await pressButtonAsync('Take photo');
 
     expect(claimBonus).toHaveBeenCalledTimes(1);
   });
@@ -158,7 +153,7 @@ describe('the house ad', () => {
   it('adds no scans when closed after 14 seconds', async () => {
     await advanceTime(14_000);
 
-    await pressButton('Close the ad without the reward');
+    await pressButtonAsync('Close the ad without the reward');
     await finishDismissal();
 
     expect(screen.getByText('3 of 3 ads left today')).toBeOnTheScreen();

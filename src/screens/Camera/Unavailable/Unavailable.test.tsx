@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { pressButton, renderCamera, setAppState } from '../../../../dev/testing/scanSteps';
+import { renderCamera, setAppState } from '../../../../dev/testing/scanSteps';
+import { pressButtonAsync } from '../../../../dev/testing/userActions';
 
 /** Behaves as Android does after a first refusal. */
 function createRefusingCamera() {
@@ -30,7 +31,7 @@ describe.each([
   });
 
   it('opens the editor instead', async () => {
-    await pressButton(buttonName);
+    await pressButtonAsync(buttonName);
 
     expect(screen.getByRole('heading', { name: 'Pick tiles' })).toBeOnTheScreen();
   });
@@ -50,7 +51,7 @@ it('contacts an unreachable relay again on Try again', async () => {
   await renderCamera({}, { quotaClient });
   getQuota.mockRestore();
 
-  await pressButton('Try again');
+  await pressButtonAsync('Try again');
 
   expect(getShutter()).toBeEnabled();
 });
@@ -59,7 +60,7 @@ it('starts a camera that has become available on Try again', async () => {
   const { changeScenario } = await renderCamera({ camera: 'missing' });
   await changeScenario({ camera: 'allowed' });
 
-  await pressButton('Try again');
+  await pressButtonAsync('Try again');
 
   expect(getShutter()).toBeEnabled();
 });
@@ -75,7 +76,7 @@ it('shows the viewfinder when the permission prompt is accepted', async () => {
 it('rechecks a denied permission on return from the system settings', async () => {
   await renderCamera({ camera: 'denied' });
 
-  await pressButton('Open settings');
+  await pressButtonAsync('Open settings');
   await setAppState('background');
   await setAppState('active');
 

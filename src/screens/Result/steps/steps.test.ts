@@ -1,6 +1,6 @@
 import { generateHands } from '../../../../dev/hands/generateHands';
-import { createScoringInput } from '../../../../dev/hands/scoreNotation';
-import { getWinResult, PINFU_TSUMO_INPUT } from '../../../../dev/testing/resultFixtures';
+import { createScoringInput, scoreWinningInput } from '../../../../dev/hands/scoreNotation';
+import { PINFU_TSUMO_INPUT } from '../../../../dev/testing/resultFixtures';
 import { i18n } from '../../../localization/i18n';
 import { scoreHand } from '../../../scoring/scoreHand';
 import { createFuStep } from './fuStep';
@@ -11,7 +11,7 @@ const SIMPLES_HAND = '234m 456p 678s 23s 55p +4s';
 const THREE_PLAYER_HAND = '123p 456p 789s 24s 99m +3s';
 
 function createStepInput(input, language = 'en') {
-  return { ...input, result: getWinResult(input), t: i18n.getFixedT(language), language };
+  return { ...input, result: scoreWinningInput(input), t: i18n.getFixedT(language), language };
 }
 
 function listRows({ items }) {
