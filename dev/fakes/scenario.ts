@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { READINGS } from './readings';
 
 /** Selects the behaviour of the fakes. The preview also takes each field as a query parameter. */
-export const scenarioSchema = z.object({
+const scenarioSchema = z.object({
   reading: z.enum(Object.keys(READINGS) as (keyof typeof READINGS)[]),
   connection: z.enum(['online', 'offline', 'relayUnreachable']),
   /** With `asking`, the permission request stays pending until this field changes. */

@@ -23,7 +23,7 @@ type ToastContent = Omit<Toast, 'kind'>;
 export type SaveStatus = 'unsaved' | 'saving' | 'saved';
 
 /** `history` changes only after the storage has. Actions report a storage failure; none rejects. */
-export interface HistoryState {
+interface HistoryState {
   /** Null until the first page is loaded. */
   history: LoadedHistory | null;
   hasReadError: boolean;

@@ -40,7 +40,7 @@ export const colors = {
   cameraScrim: 'rgba(0, 0, 0, 0.66)',
 } as const;
 
-export interface GradientDefinition {
+interface GradientDefinition {
   direction: 'vertical' | 'diagonal';
   stops: readonly { offset: number; color: string }[];
 }

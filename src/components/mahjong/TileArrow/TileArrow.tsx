@@ -12,7 +12,6 @@ interface TileArrowProps {
   source: Tile;
   target: Tile;
   tileWidth: number;
-  sourceEmphasis?: TileEmphasis;
   targetEmphasis?: TileEmphasis;
 }
 
@@ -21,12 +20,11 @@ export default function TileArrow({
   source,
   target,
   tileWidth,
-  sourceEmphasis,
   targetEmphasis,
 }: TileArrowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <TileView tile={source} width={tileWidth} emphasis={sourceEmphasis} />
+      <TileView tile={source} width={tileWidth} />
       <Icon icon={ArrowRight} size={tileWidth / 2} color={colors.accent} />
       <TileView tile={target} width={tileWidth} emphasis={targetEmphasis} />
     </View>

@@ -8,11 +8,10 @@ import styles from './Glow.style';
 interface GlowProps {
   width: number;
   height: number;
-  color?: string;
 }
 
 /** A radial gradient centred behind its siblings. Render it as the parent's first child. */
-export default function Glow({ width, height, color = colors.glow }: GlowProps): ReactElement {
+export default function Glow({ width, height }: GlowProps): ReactElement {
   const gradientId = useId();
 
   return (
@@ -20,9 +19,9 @@ export default function Glow({ width, height, color = colors.glow }: GlowProps):
       <Svg width={width} height={height} style={styles.graphic}>
         <Defs>
           <RadialGradient id={gradientId}>
-            <Stop offset={0} stopColor={color} stopOpacity={0.55} />
-            <Stop offset={0.55} stopColor={color} stopOpacity={0.2} />
-            <Stop offset={1} stopColor={color} stopOpacity={0} />
+            <Stop offset={0} stopColor={colors.glow} stopOpacity={0.55} />
+            <Stop offset={0.55} stopColor={colors.glow} stopOpacity={0.2} />
+            <Stop offset={1} stopColor={colors.glow} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         <Rect width={width} height={height} fill={`url(#${gradientId})`} />

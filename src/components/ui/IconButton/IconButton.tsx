@@ -10,13 +10,11 @@ interface IconButtonProps extends Omit<AppPressableProps, 'children'> {
   icon: LucideIcon;
   /** The accessible name. */
   label: string;
-  color?: string;
 }
 
 export default function IconButton({
   icon,
   label,
-  color,
   disabled,
   style,
   ...pressableProps
@@ -28,7 +26,7 @@ export default function IconButton({
       style={[styles.button, style]}
       {...pressableProps}
     >
-      <Icon icon={icon} size={24} color={disabled ? colors.controlBorder : color} />
+      <Icon icon={icon} size={24} color={disabled ? colors.controlBorder : colors.text} />
     </AppPressable>
   );
 }
