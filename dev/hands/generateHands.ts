@@ -84,7 +84,7 @@ function pickMeldType(
 /** Returns null when `wall` cannot supply the chosen tiles. */
 function drawHand(random: Random, wall: Tile[], rules: RuleSettings): Hand | null {
   const allowsCalls = random.nextBoolean();
-  const looseTiles: Tile[] = [];
+  const unmeldedTiles: Tile[] = [];
   const melds: Meld[] = [];
   for (const setCodes of createHandTemplate(random)) {
     const type = pickMeldType(random, setCodes, allowsCalls, rules);
@@ -96,14 +96,19 @@ function drawHand(random: Random, wall: Tile[], rules: RuleSettings): Hand | nul
     if (type) {
       melds.push({ type, tiles });
     } else {
-      looseTiles.push(...tiles);
+      unmeldedTiles.push(...tiles);
     }
   }
-  const [winTile] = looseTiles.splice(random.nextInteger(looseTiles.length), 1);
+  const [winTile] = unmeldedTiles.splice(random.nextInteger(unmeldedTiles.length), 1);
   const northCodes = new Array<TileCode>(canExtractNorth(rules) ? random.nextInteger(4) : 0).fill(
     'N',
   );
-  return { concealed: looseTiles, melds, winTile, northCount: drawTiles(wall, northCodes).length };
+  return {
+    concealed: unmeldedTiles,
+    melds,
+    winTile,
+    northCount: drawTiles(wall, northCodes).length,
+  };
 }
 
 function generateContext(

@@ -5,7 +5,7 @@ import {
   findSupplyProblems,
   getConfidence,
   isUncertainTile,
-  listLooseTiles,
+  listUnmeldedTiles,
   type Draft,
   type DraftTile,
 } from './draft';
@@ -68,14 +68,17 @@ function findAvailableTile(
     .find(tile => findSupplyProblems(putTile(draft, slot, tile, rules), rules).length === 0);
 }
 
-/** Returns the most similar tiles that complete the hand in place of one loose tile. */
+/** Returns the most similar tiles that complete the hand in place of one unmelded tile. */
 function findReplacements(draft: Draft, index: number, rules: RuleSettings): Correction[] {
-  const looseTiles = listLooseTiles(draft);
+  const unmeldedTiles = listUnmeldedTiles(draft);
   const slot: Slot = index < draft.concealed.length ? { area: 'concealed', index } : WIN_TILE_SLOT;
-  const waits = findWaits({ concealed: removeItem(looseTiles, index), melds: draft.melds }, rules);
+  const waits = findWaits(
+    { concealed: removeItem(unmeldedTiles, index), melds: draft.melds },
+    rules,
+  );
   const corrections = waits.flatMap(code => {
     const suggestedTile = findAvailableTile(draft, slot, code, rules);
-    return suggestedTile ? [{ slot, scannedTile: looseTiles[index], suggestedTile }] : [];
+    return suggestedTile ? [{ slot, scannedTile: unmeldedTiles[index], suggestedTile }] : [];
   });
   const minDistance = Math.min(...corrections.map(getFaceDistance));
   return corrections.filter(correction => getFaceDistance(correction) === minDistance);
@@ -86,7 +89,7 @@ function findReplacements(draft: Draft, index: number, rules: RuleSettings): Cor
  * first. Tiles read with high confidence are considered only if no uncertain tile has a correction.
  */
 export function suggestCorrections(draft: Draft, rules: RuleSettings): Correction[] {
-  const corrections = listLooseTiles(draft)
+  const corrections = listUnmeldedTiles(draft)
     .flatMap((_, index) => findReplacements(draft, index, rules))
     .sort(
       (first, second) =>

@@ -95,7 +95,7 @@ export function removeConfidence({ code, red }: DraftTile): Tile {
 }
 
 /** Returns the tiles outside the melds, with the winning tile last. */
-export function listLooseTiles({ concealed, winTile }: Draft): DraftTile[] {
+export function listUnmeldedTiles({ concealed, winTile }: Draft): DraftTile[] {
   return winTile ? [...concealed, winTile] : concealed;
 }
 

@@ -1,7 +1,7 @@
 import { countTiles } from '../scoring/tiles';
 import type { RuleSettings, Tile } from '../scoring/types';
 import { findPartitions, getHandSize, HAND_SIZE } from '../scoring/winShapes';
-import { listLooseTiles, type Draft } from './draft';
+import { listUnmeldedTiles, type Draft } from './draft';
 import { listSubsets, removeDuplicates } from './lists';
 import { canSupplyTiles, isFive, MAX_MELD_COUNT, type KanType } from './meldEdits';
 
@@ -41,7 +41,7 @@ function completesHand(draft: Draft, groups: Tile[][], rules: RuleSettings): boo
   );
   return (
     getHandSize(editedDraft) === HAND_SIZE &&
-    findPartitions(countTiles(listLooseTiles(editedDraft))).length > 0 &&
+    findPartitions(countTiles(listUnmeldedTiles(editedDraft))).length > 0 &&
     canSupplyTiles(editedDraft, groups.flat(), rules)
   );
 }

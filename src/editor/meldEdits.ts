@@ -2,7 +2,7 @@ import { isKan, isWellFormedMeld } from '../scoring/melds';
 import { compareTiles, TILE_CODES, TILE_INFO } from '../scoring/tiles';
 import type { Meld, MeldType, RuleSettings, Tile, TileCode } from '../scoring/types';
 import { getHandSize, HAND_SIZE, hasWinningShape } from '../scoring/winShapes';
-import { findSupplyProblems, listLooseTiles, type Draft } from './draft';
+import { findSupplyProblems, listUnmeldedTiles, type Draft } from './draft';
 import { removeDuplicates, removeItem, setItem } from './lists';
 
 export const MAX_MELD_COUNT = 4;
@@ -70,7 +70,7 @@ export function unmarkMeld(draft: Draft, meldIndex: number): Draft {
   };
 }
 
-/** Makes a kan of `fourthTile` and a pon or three loose copies. Null if the hand has neither. */
+/** Makes a kan of `fourthTile` and a pon or three unmelded copies. Null if the hand has neither. */
 export function extendToKan(draft: Draft, type: KanType, fourthTile: Tile): Draft | null {
   const isCopy = (tile: Tile | null): boolean => tile?.code === fourthTile.code;
   const ponIndex = draft.melds.findIndex(meld => meld.type === 'pon' && isCopy(meld.tiles[0]));
@@ -78,7 +78,7 @@ export function extendToKan(draft: Draft, type: KanType, fourthTile: Tile): Draf
     const kan = { type, tiles: [...draft.melds[ponIndex].tiles, fourthTile] };
     return type === 'kan_open' ? { ...draft, melds: setItem(draft.melds, ponIndex, kan) } : null;
   }
-  const copies = listLooseTiles(draft).filter(isCopy);
+  const copies = listUnmeldedTiles(draft).filter(isCopy);
   if (copies.length !== 3 || draft.melds.length === MAX_MELD_COUNT) {
     return null;
   }

@@ -1,5 +1,5 @@
 import type { RuleSettings, Tile } from '../scoring/types';
-import { listLooseTiles, type Draft } from './draft';
+import { listUnmeldedTiles, type Draft } from './draft';
 import { removeItem, setItem } from './lists';
 import { createMeld } from './meldEdits';
 import type { Slot } from './slots';
@@ -42,7 +42,7 @@ export function clearSlot(draft: Draft, { area, index }: Slot): Draft {
 export function makeWinTile(draft: Draft, concealedIndex: number): Draft {
   return {
     ...draft,
-    concealed: removeItem(listLooseTiles(draft), concealedIndex),
+    concealed: removeItem(listUnmeldedTiles(draft), concealedIndex),
     winTile: draft.concealed[concealedIndex],
   };
 }

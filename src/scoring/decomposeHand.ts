@@ -137,10 +137,10 @@ function addDecompositions(
  */
 export function decomposeHand(
   hand: Hand,
-  { handOrdinals, looseCounts }: TileTable,
+  { handOrdinals, unmeldedCounts }: TileTable,
 ): Decomposition[] {
   const decompositions: Decomposition[] = [];
-  const partitions = findPartitions(looseCounts);
+  const partitions = findPartitions(unmeldedCounts);
   for (let index = 0; index < partitions.length; index += 1) {
     addDecompositions(decompositions, partitions[index], hand, handOrdinals);
   }

@@ -9,7 +9,7 @@ export interface HandFeatures {
   wait: WaitKind;
   isOpen: boolean;
   /** The counts of the tiles outside the melds. */
-  looseCounts: TileCounts;
+  unmeldedCounts: TileCounts;
   sets: HandSet[];
   /** Every tile index of the hand. The last is the winning tile. */
   tileIdx: number[];
@@ -73,7 +73,7 @@ export function extractFeatures(
     shape,
     wait: decomposition.wait,
     isOpen,
-    looseCounts: table.looseCounts,
+    unmeldedCounts: table.unmeldedCounts,
     sets,
     tileIdx: TILE_INDEXES.slice(0, table.handOrdinals.length),
     winSet,

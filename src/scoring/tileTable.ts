@@ -14,7 +14,7 @@ export interface TileTable {
   /** The counts of the hand, the indicators and the extracted Norths. */
   counts: TileCounts;
   /** The counts of the concealed tiles and the winning tile alone. */
-  looseCounts: TileCounts;
+  unmeldedCounts: TileCounts;
   /** The ordinals of the red fives in the hand and among the indicators. */
   redOrdinals: number[];
   /** The tile indexes of the red fives in the hand. */
@@ -51,16 +51,16 @@ export function createTileTable(hand: PartialHand, indicators: Indicators): Tile
   }
 
   handOrdinals = hand.concealed.map(countTile);
-  const looseCounts = counts.slice();
+  const unmeldedCounts = counts.slice();
   hand.melds.forEach(meld => handOrdinals.push(...meld.tiles.map(countTile)));
   if (hand.winTile) {
     const winOrdinal = countTile(hand.winTile, 0);
     handOrdinals.push(winOrdinal);
-    looseCounts[winOrdinal] += 1;
+    unmeldedCounts[winOrdinal] += 1;
   }
   const redTileIdx = redIndexes.slice();
   indicators.doraIndicators.forEach(countTile);
   indicators.uraIndicators.forEach(countTile);
   counts[NORTH_ORDINAL] += hand.northCount;
-  return { handOrdinals, counts, looseCounts, redOrdinals, redTileIdx, malformedTile };
+  return { handOrdinals, counts, unmeldedCounts, redOrdinals, redTileIdx, malformedTile };
 }

@@ -131,7 +131,7 @@ describe('undoEdit', () => {
     expect(formatDraft(getState().draft)).toBe('456p');
   });
 
-  it('takes back only the fourth copy during a kan question', () => {
+  it('reverts only the fourth copy during a kan question', () => {
     enterTiles('1111m');
     getState().undoEdit();
 

@@ -71,14 +71,16 @@ function findOrphansRemainder(counts: TileCounts): number[] {
 
 /** Returns the indexes of the fewest tiles that fit none of the sets of one winning shape. */
 export function findUnmatchedTiles(hand: Hand): number[] {
-  const looseTiles = [...hand.concealed, hand.winTile];
-  const counts = countTiles(looseTiles);
+  const unmeldedTiles = [...hand.concealed, hand.winTile];
+  const counts = countTiles(unmeldedTiles);
   const candidates = findStandardRemainders(counts);
   if (hand.melds.length === 0) {
     candidates.push(findSevenPairsRemainder(counts), findOrphansRemainder(counts));
   }
   const winTileIndex = listHandTiles(hand).length - 1;
-  const unmarkedOrdinals: (number | null)[] = looseTiles.map(tile => TILE_INFO[tile.code].ordinal);
+  const unmarkedOrdinals: (number | null)[] = unmeldedTiles.map(
+    tile => TILE_INFO[tile.code].ordinal,
+  );
   const [unmatchedOrdinals] = candidates.sort(compareRemainders);
   return unmatchedOrdinals
     .map(ordinal => {

@@ -14,10 +14,10 @@ function isGreenSet({ kind, code }: HandSet): boolean {
   return kind === 'sequence' ? code === '2s' : GREEN_CODES.includes(code);
 }
 
-function isNineGates(looseCounts: TileCounts, suit: Suit): boolean {
+function isNineGates(unmeldedCounts: TileCounts, suit: Suit): boolean {
   const firstOrdinal = SUITS.indexOf(suit) * RANKS.length;
   return NINE_GATES_MIN_COUNTS.every(
-    (minCount, index) => looseCounts[firstOrdinal + index] >= minCount,
+    (minCount, index) => unmeldedCounts[firstOrdinal + index] >= minCount,
   );
 }
 
@@ -26,12 +26,12 @@ export function awardSuitYaku(awardYaku: AwardYaku, features: HandFeatures): voi
   if (suit === 'mixed' || suit === 'none') {
     return;
   }
-  const { sets, tileIdx, hasHonors, looseCounts } = features;
+  const { sets, tileIdx, hasHonors, unmeldedCounts } = features;
   awardYaku(hasHonors ? 'honitsu' : 'chinitsu', tileIdx);
   if (sets.every(isGreenSet)) {
     awardYaku('ryuuiisou', tileIdx);
   }
-  if (!hasHonors && isNineGates(looseCounts, suit)) {
+  if (!hasHonors && isNineGates(unmeldedCounts, suit)) {
     awardYaku('chuuren', tileIdx);
   }
 }

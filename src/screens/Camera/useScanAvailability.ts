@@ -6,7 +6,11 @@ import { useCameraPermission } from './useCameraPermission';
 
 export interface Unavailability {
   reason: 'offline' | 'permissionPending' | 'permissionDenied' | 'noCamera' | 'relayUnreachable';
-  remedy?: { labelKey: 'scan.openSettings' | 'scan.tryAgain'; isBusy?: boolean; onPress(): void };
+  recoveryAction?: {
+    labelKey: 'scan.openSettings' | 'scan.tryAgain';
+    isBusy?: boolean;
+    onPress(): void;
+  };
 }
 
 interface ScanAvailability {
@@ -39,19 +43,22 @@ export function useScanAvailability(): ScanAvailability {
     if (permission === 'denied') {
       return {
         reason: 'permissionDenied',
-        remedy: { labelKey: 'scan.openSettings', onPress: () => camera.openSystemSettings() },
+        recoveryAction: {
+          labelKey: 'scan.openSettings',
+          onPress: () => camera.openSystemSettings(),
+        },
       };
     }
     if (!hasCamera) {
       return {
         reason: 'noCamera',
-        remedy: { labelKey: 'scan.tryAgain', onPress: () => setHasCamera(true) },
+        recoveryAction: { labelKey: 'scan.tryAgain', onPress: () => setHasCamera(true) },
       };
     }
     if (isRelayUnreachable) {
       return {
         reason: 'relayUnreachable',
-        remedy: { labelKey: 'scan.tryAgain', isBusy: isRetrying, onPress: refreshQuota },
+        recoveryAction: { labelKey: 'scan.tryAgain', isBusy: isRetrying, onPress: refreshQuota },
       };
     }
     return null;

@@ -40,7 +40,7 @@ it('highlights the waits at 13 tiles', () => {
   ]);
 });
 
-it('marks the leftover tiles of 14 tiles that form no hand', () => {
+it('marks the unmatched tiles of 14 tiles that form no hand', () => {
   pressPaletteKeys('123m 567m 345p 22s 67s E');
 
   expect(listLabels(/does not fit/)).toEqual([
@@ -120,7 +120,7 @@ describe('a selected tile', () => {
     expect(listLabels(/^Winning tile:/)).toEqual(['Winning tile: 2 of circles']);
   });
 
-  it('can have one of its runs marked as called', () => {
+  it('can have one of its sequences marked as called', () => {
     pressButton('Mark set');
     pressButton('Chi: 2 of circles, 3 of circles, 4 of circles');
 

@@ -1,17 +1,17 @@
 import { calculateHandLayout } from './handLayout';
 
-const RUN = { tileIdx: [0, 1, 2] };
+const SEQUENCE = { tileIdx: [0, 1, 2] };
 const PAIR = { tileIdx: [0, 1] };
 const OPEN_KAN = { tileIdx: [0, 1, 2, 3], meldType: 'kan_open' };
 
 it('fits a 14-tile hand in one row on a 360 dp phone', () => {
-  const layout = calculateHandLayout([RUN, RUN, RUN, RUN, PAIR], {
+  const layout = calculateHandLayout([SEQUENCE, SEQUENCE, SEQUENCE, SEQUENCE, PAIR], {
     width: 328,
     maxTileWidth: 30,
     preferredRowCount: 1,
   });
 
-  expect(layout).toEqual({ tileWidth: 21, rows: [[RUN, RUN, RUN, RUN, PAIR]] });
+  expect(layout).toEqual({ tileWidth: 21, rows: [[SEQUENCE, SEQUENCE, SEQUENCE, SEQUENCE, PAIR]] });
 });
 
 it('wraps an 18-tile hand by whole sets when one row would be too small to read', () => {
@@ -30,7 +30,7 @@ it('wraps an 18-tile hand by whole sets when one row would be too small to read'
 });
 
 it('limits the tile width to maxTileWidth on a wide screen', () => {
-  const { tileWidth } = calculateHandLayout([RUN, PAIR], {
+  const { tileWidth } = calculateHandLayout([SEQUENCE, PAIR], {
     width: 568,
     maxTileWidth: 36,
     preferredRowCount: 1,

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listLooseTiles } from '../../../editor/draft';
+import { listUnmeldedTiles } from '../../../editor/draft';
 import { removeDuplicates } from '../../../editor/lists';
 import { makeWinTile } from '../../../editor/tileEdits';
 import { useLanguage } from '../../../localization/LanguageContext';
@@ -27,7 +27,7 @@ function WinTileChoices({ onClose }: Pick<OverlayControlProps, 'onClose'>): Reac
   const language = useLanguage();
   const draft = useDraftStore(state => state.draft);
   const applyEdit = useDraftStore(state => state.applyEdit);
-  const tiles = removeDuplicates(listLooseTiles(draft), formatTile).sort(compareTiles);
+  const tiles = removeDuplicates(listUnmeldedTiles(draft), formatTile).sort(compareTiles);
   const isWinTile = (tile: Tile): boolean =>
     draft.winTile !== null && compareTiles(tile, draft.winTile) === 0;
 

@@ -33,13 +33,13 @@ interface UnavailableProps extends Unavailability {
 /** Replaces the viewfinder while no scan can start. */
 export default function Unavailable({
   reason,
-  remedy,
+  recoveryAction,
   onPickTiles,
   onClose,
 }: UnavailableProps): ReactElement {
   const { t } = useTranslation();
   // While the permission is pending, the main action is the system prompt.
-  const isPickTilesMainAction = !remedy && reason !== 'permissionPending';
+  const isPickTilesMainAction = !recoveryAction && reason !== 'permissionPending';
 
   const illustration = (
     <>
@@ -51,8 +51,12 @@ export default function Unavailable({
   );
   const actions = (
     <>
-      {remedy && (
-        <Button label={t(remedy.labelKey)} isBusy={remedy.isBusy} onPress={remedy.onPress} />
+      {recoveryAction && (
+        <Button
+          label={t(recoveryAction.labelKey)}
+          isBusy={recoveryAction.isBusy}
+          onPress={recoveryAction.onPress}
+        />
       )}
       <Button
         label={t(reason === 'permissionDenied' ? 'scan.pickTilesInstead' : 'common.pickTiles')}

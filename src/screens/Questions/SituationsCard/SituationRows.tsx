@@ -17,14 +17,14 @@ import styles from './SituationsCard.style';
 
 const MAX_COUNTER_VALUE = 99;
 
-interface LabelledRowProps {
+interface LabeledRowProps {
   title: string;
   /** May contain term markup, which is why the row itself is not the touch target. */
   description: string;
   children: ReactNode;
 }
 
-function LabelledRow({ title, description, children }: LabelledRowProps): ReactElement {
+function LabeledRow({ title, description, children }: LabeledRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.rowText}>
@@ -49,7 +49,7 @@ export function SituationRow({ situation }: { situation: Situation }): ReactElem
   const title = t(`questions.situations.${situation}.title`);
 
   return (
-    <LabelledRow title={title} description={t(`questions.situations.${situation}.description`)}>
+    <LabeledRow title={title} description={t(`questions.situations.${situation}.description`)}>
       <AppPressable
         role="switch"
         aria-label={title}
@@ -59,7 +59,7 @@ export function SituationRow({ situation }: { situation: Situation }): ReactElem
       >
         <SwitchIndicator isOn={isChosen} />
       </AppPressable>
-    </LabelledRow>
+    </LabeledRow>
   );
 }
 
@@ -70,7 +70,7 @@ export function CounterRow({ counter }: { counter: 'honba' | 'riichiSticks' }): 
   useVoiceOverAnnouncement(t(`questions.counters.${counter}.summary`, { count }));
 
   return (
-    <LabelledRow
+    <LabeledRow
       title={t(`questions.counters.${counter}.title`)}
       description={t(`questions.counters.${counter}.description`)}
     >
@@ -98,6 +98,6 @@ export function CounterRow({ counter }: { counter: 'honba' | 'riichiSticks' }): 
           onPress={() => updateAnswers({ [counter]: count + 1 })}
         />
       </View>
-    </LabelledRow>
+    </LabeledRow>
   );
 }
