@@ -10,7 +10,6 @@
 
 @font-face {
   font-family: Nunito-Black;
-  font-weight: 900;
   src: url('../../src/assets/fonts/Nunito-Black.ttf');
 }
 

@@ -24,7 +24,7 @@ export const TILE_BODY_LAYERS = [
   { y: 0, height: 80, fill: TILE_COLORS.face },
 ] as const;
 
-interface FacePath {
+export interface FacePath {
   d: string;
   fill: string;
 }

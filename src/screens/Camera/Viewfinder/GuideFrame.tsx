@@ -25,9 +25,10 @@ function GuideFrame({ layout }: { layout: CameraLayout }): ReactElement {
   const { previewSize, slotWidth, handZone, drawZone, discardZone } = layout;
   const radius = slotWidth * CORNER_RADIUS_RATIO;
   const previewPath = `M0 0H${previewSize.width}V${previewSize.height}H0Z`;
-  const handPath = createRoundedRectPath(handZone, radius);
-  const winningPath =
-    createRoundedRectPath(drawZone, radius) + createRoundedRectPath(discardZone, radius);
+  const [handPath, drawPath, discardPath] = [handZone, drawZone, discardZone].map(
+    zone => `M0 0${createRoundedRectPath(zone, radius)}`,
+  );
+  const winningPath = drawPath + discardPath;
 
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
