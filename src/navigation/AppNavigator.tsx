@@ -10,6 +10,7 @@ import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ToastHost from '../components/ui/ToastHost/ToastHost';
+import type { LessonId } from '../data/lessons';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useQuotaRefresh } from '../hooks/useQuotaRefresh';
 import type { OrientationLock } from '../services/deviceServices';
@@ -40,6 +41,7 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
   const { bottom, left, right } = useSafeAreaInsets();
   const navigationRef = useNavigationContainerRef<RouteParams>();
   const [orientationLock, setOrientationLock] = useState<OrientationLock>('portrait');
+  const [currentLessonId, setCurrentLessonId] = useState<LessonId>();
   const isFullScreen = orientationLock !== 'portrait';
   const isForeground = useIsForeground();
   const loadFirstHistoryPage = useHistoryStore(state => state.loadFirstPage);
@@ -60,9 +62,10 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
   // A render error unmounts the navigator, and the recovery screen is portrait.
   useEffect(() => () => orientation.setOrientationLock('portrait'), [orientation]);
 
-  function updateOrientationLock(): void {
-    const routeName = navigationRef.getCurrentRoute()?.name ?? 'Home';
-    setOrientationLock(FULL_SCREEN_ORIENTATIONS[routeName] ?? 'portrait');
+  function handleRouteChange(): void {
+    const route = navigationRef.getCurrentRoute();
+    setOrientationLock(FULL_SCREEN_ORIENTATIONS[route?.name ?? 'Home'] ?? 'portrait');
+    setCurrentLessonId(route?.name === 'Lesson' ? route.params.lessonId : undefined);
   }
 
   return (
@@ -70,8 +73,8 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
       ref={navigationRef}
       theme={NAVIGATION_THEME}
       initialState={initialState}
-      onReady={updateOrientationLock}
-      onStateChange={updateOrientationLock}
+      onReady={handleRouteChange}
+      onStateChange={handleRouteChange}
     >
       <StatusBar barStyle="light-content" hidden={isFullScreen} />
       <View style={styles.screens}>
@@ -86,6 +89,7 @@ export default function AppNavigator({ initialState }: AppNavigatorProps): React
         ]}
       >
         <adProvider.Banner
+          currentLessonId={currentLessonId}
           onOpenLesson={lessonId => navigationRef.navigate('Lesson', { lessonId })}
         />
       </View>

@@ -23,6 +23,8 @@ export interface RelayServices {
 }
 
 export interface AdBannerProps {
+  /** The lesson of the focused route, if that route is Lesson. */
+  currentLessonId?: LessonId;
   onOpenLesson(lessonId: LessonId): void;
 }
 

@@ -38,6 +38,20 @@ it('hides the adjacent page from screen readers', async () => {
   expect(screen.queryByRole('heading', { name: 'Three in a row' })).toBeNull();
 });
 
+it('advertises the lesson after the open one in the banner', async () => {
+  await renderLesson();
+
+  expect(screen.getByRole('button', { name: /Why do the winds matter/ })).toBeOnTheScreen();
+});
+
+it('advertises an uncompleted lesson again after it closes', async () => {
+  await renderLesson();
+
+  pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /What makes a winning hand/ })).toBeOnTheScreen();
+});
+
 it('starts on the first page when the banner opens another lesson', async () => {
   await answerQuestion('5 of bamboo');
 

@@ -12,11 +12,16 @@ import AppPressable from '../../ui/AppPressable/AppPressable';
 import AppText from '../../ui/AppText/AppText';
 import styles from './HouseBanner.style';
 
-/** Promotes the first lesson that the user has not completed. */
-export default function HouseBanner({ onOpenLesson }: AdBannerProps): ReactElement {
+/** Promotes a lesson other than `currentLessonId`, preferring one that is not completed. */
+export default function HouseBanner({
+  currentLessonId,
+  onOpenLesson,
+}: AdBannerProps): ReactElement {
   const { t } = useTranslation();
   const completedLessonIds = useLessonProgressStore(state => state.completedLessonIds);
-  const { id: lessonId, emblemTile } = findNextLesson(completedLessonIds) ?? LESSONS[0];
+  const otherLessons = LESSONS.filter(({ id }) => id !== currentLessonId);
+  const { id: lessonId, emblemTile } =
+    findNextLesson(completedLessonIds, currentLessonId) ?? otherLessons[0];
 
   return (
     <AppPressable style={styles.banner} onPress={() => onOpenLesson(lessonId)}>
