@@ -53,6 +53,12 @@ test.describe('a win', () => {
     });
   });
 
+  test('keeps the Show table label on one line at a width of 320 dp', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+
+    await expect(page.getByText('Show table')).toHaveCSS('height', '23px');
+  });
+
   test('returns from Table Display on a tap', async ({ page }) => {
     await pressButton(page, 'Show table');
 

@@ -2,14 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import Button from '../../../components/ui/Button/Button';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import type { ResultParams } from '../../../navigation/routes';
 import type { WinResult } from '../../../scoring/resultTypes';
 import type { HandActions } from '../useHandActions';
 import EditHandButton from './EditHandButton';
 import styles from './ResultFooter.style';
 import SaveButton from './SaveButton';
+
+/** In dp at a font scale of 1. In a narrower footer, the icon would wrap the Show table label. */
+const MIN_WIDTH_WITH_ICON = 316;
 
 interface WinFooterProps {
   params: ResultParams;
@@ -21,8 +26,10 @@ interface WinFooterProps {
 function WinFooter({ params, result, actions }: WinFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { contentWidth } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
   const showTableProps = {
-    icon: Maximize,
+    icon: contentWidth >= MIN_WIDTH_WITH_ICON * fontScale ? Maximize : undefined,
     label: t('result.actions.showTable'),
     onPress: () => navigation.navigate('TableDisplay', { result, context: params.context }),
   };

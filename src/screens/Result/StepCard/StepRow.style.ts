@@ -23,5 +23,6 @@ export default StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  subtitle: { flexShrink: 1 },
   totalDivider: { height: 1, marginVertical: spacing.xs, backgroundColor: colors.divider },
 });

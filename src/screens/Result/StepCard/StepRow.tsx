@@ -27,7 +27,7 @@ function StepRow({ item, isSelected, onSelect }: StepRowProps): ReactElement {
           <View style={styles.names}>
             <AppText variant="bodyStrong">{item.title}</AppText>
             {item.subtitle !== undefined && (
-              <AppText variant="caption" color={colors.textSecondary}>
+              <AppText variant="caption" color={colors.textSecondary} style={styles.subtitle}>
                 {item.subtitle}
               </AppText>
             )}
