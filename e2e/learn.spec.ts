@@ -31,6 +31,8 @@ test('a left swipe opens the next lesson page', async ({ page }) => {
 test('a right swipe opens the previous lesson page', async ({ page }) => {
   await openApp(page, DORA_LESSON);
   await page.getByRole('button', { name: 'Next' }).click();
+  // hover waits until the second page has a stable position.
+  await page.getByRole('heading', { name: 'The order loops' }).hover();
 
   await swipePage(page, 80, 320);
 
